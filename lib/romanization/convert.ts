@@ -1,0 +1,35 @@
+import { spellPoj, spellTailo } from './spelling';
+import { parseSyllable, type Syllable } from './syllable';
+
+// A middle dot is part of a word only where it stands for the dot of o͘.
+const WORD = /(?:[oO][\u0300-\u036f]*·|[\p{Script=Latin}\u0300-\u036f0-9])+/gu;
+// A tone number ends a syllable, so "thou5tau7" is two.
+const SYLLABLE = /\D+\d*|\d+/g;
+
+/** Respells each word that is made of Taiwanese syllables and keeps all other text. */
+function convert(text: string, spell: (syllable: Syllable) => string): string {
+  const converted = new Map<string, string>();
+
+  function convertWord(word: string): string {
+    const syllables = (word.match(SYLLABLE) ?? []).map(parseSyllable);
+    const isTaiwanese = syllables.every((syllable) => syllable !== null);
+    const result = isTaiwanese ? syllables.map(spell).join('-') : word;
+    converted.set(word, result);
+    return result;
+  }
+
+  return text
+    .normalize('NFD')
+    .replace(WORD, (word) => converted.get(word) ?? convertWord(word))
+    .normalize('NFC');
+}
+
+/** Canonical Tâi-lô, from either system, with tone marks or tone numbers. */
+export function toTailo(text: string): string {
+  return convert(text, spellTailo);
+}
+
+/** POJ, from either system, with tone marks or tone numbers. */
+export function toPoj(text: string): string {
+  return convert(text, spellPoj);
+}

@@ -1,0 +1,2 @@
+export { toPoj, toTailo } from './convert';
+export { hasTone, searchKeys, tailoKey, toneKey, typedKey } from './keys';

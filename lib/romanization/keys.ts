@@ -1,0 +1,49 @@
+import { toPoj, toTailo } from './convert';
+import { respell, spellOutSigns, TONE_SIGNS } from './syllable';
+
+// People who can't type o͘ and ⁿ write these instead.
+const DOTTED_O = ['oo', 'o', 'ou'];
+const NASAL = ['nn', 'n', ''];
+
+/** Full-width letters become ASCII. NFKC on the whole text would also turn ⁿ into n. */
+const narrow = (text: string) => text.replace(/[！-～]+/g, (wide) => wide.normalize('NFKC'));
+const withoutTones = (text: string) => text.normalize('NFD').replace(TONE_SIGNS, '');
+const lettersOf = (text: string) => text.toLowerCase().replace(/[^a-z]/g, '');
+
+/** The letters as they were typed, without tones, hyphens or spaces. */
+export function typedKey(text: string): string {
+  return lettersOf(spellOutSigns(withoutTones(narrow(text))));
+}
+
+/** The letters of the text's Tâi-lô spelling. */
+export function tailoKey(text: string): string {
+  return typedKey(toTailo(narrow(text)));
+}
+
+/** The same for every spelling of one reading, and different if a tone differs. */
+export function toneKey(text: string): string {
+  return toTailo(narrow(text))
+    .toLowerCase()
+    .replace(/[^\p{L}\p{M}]/gu, '');
+}
+
+export function hasTone(text: string): boolean {
+  return narrow(text).normalize('NFD').search(TONE_SIGNS) >= 0;
+}
+
+/**
+ * The toneless spellings of a text in both systems, Tâi-lô first. A query finds a word when one
+ * of its keys starts one of the word's. Words are keyed in both systems because a query with no
+ * hyphens can't be converted: "sekai" is sè-kài, not sik-ai.
+ */
+export function searchKeys(text: string): string[] {
+  const poj = withoutTones(toPoj(narrow(text))).toLowerCase();
+  const pojKeys = DOTTED_O.flatMap((o) =>
+    NASAL.map((n) => lettersOf(poj.replace(/o\u0358/g, o).replace(/ⁿ/g, n))),
+  );
+  const typed = typedKey(text);
+  // A last "c" is a "ch" that is still being typed.
+  const mixed = respell(typed.replace(/c$/, 'ch'));
+  const keys = [tailoKey(text), ...pojKeys, typed, ...(typed.includes('c') ? [mixed] : [])];
+  return [...new Set(keys)].filter(Boolean);
+}

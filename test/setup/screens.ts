@@ -1,0 +1,14 @@
+import { configure } from '@testing-library/react-native';
+
+// expo-router's test library swaps Reanimated for this mock. We want the real one.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+
+// Nothing is laid out in a test, and FlashList draws no row until it has sizes.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
+}));
+
+configure({ asyncUtilTimeout: 3000 });
