@@ -28,14 +28,14 @@ export const MIGRATIONS: readonly string[] = [
 
    CREATE TABLE card_tags (
      tagKey TEXT NOT NULL,
-     cardId TEXT NOT NULL REFERENCES cards (id) ON DELETE CASCADE,
+     cardId TEXT NOT NULL REFERENCES cards (id) DEFERRABLE INITIALLY DEFERRED,
      tag TEXT NOT NULL,
      PRIMARY KEY (tagKey, cardId)
    ) STRICT, WITHOUT ROWID;
    CREATE INDEX card_tags_by_card ON card_tags (cardId);
 
    CREATE TABLE schedules (
-     cardId TEXT PRIMARY KEY REFERENCES cards (id) ON DELETE CASCADE,
+     cardId TEXT PRIMARY KEY REFERENCES cards (id) DEFERRABLE INITIALLY DEFERRED,
      state TEXT NOT NULL,
      ease REAL NOT NULL,
      intervalDays INTEGER NOT NULL,

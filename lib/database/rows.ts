@@ -13,7 +13,7 @@ export async function insertRows(sql: Sql, insert: string, rows: Record<string, 
     const batch = rows.slice(start, start + ROWS_PER_STATEMENT);
     await sql.run(
       `${insert} (${columns.join()}) VALUES ${batch.map(() => placeholders).join()}`,
-      batch.flatMap((row) => Object.values(row)),
+      batch.flatMap((row) => columns.map((column) => row[column] ?? null)),
     );
   }
 }

@@ -4,6 +4,7 @@ import type { DatabaseFolder } from '../database';
 export type Folder = {
   uri(name: string): string;
   has(name: string): boolean;
+  sizeOf(name: string): number;
   list(): string[];
   writeBytes(name: string, bytes: Uint8Array): void;
   writeBase64(name: string, base64: string): void;
@@ -52,7 +53,7 @@ export type Speaker = {
 };
 
 export type Take = {
-  stop(): void;
+  stop(): Promise<void>;
   /** The temporary file, once the take is stopped or out of time. */
   finished: Promise<string>;
 };
@@ -62,7 +63,12 @@ export type Microphone = {
   record(maxSeconds: number): Promise<Take>;
 };
 
-export type PickedFile = { uri: string; size: number };
+export type PickedFile = {
+  uri: string;
+  size: number;
+  /** Removes the picker's own copy, if it made one. The original is never touched. */
+  release(): void;
+};
 
 export type Documents = {
   /** Gives null if the learner cancels. */

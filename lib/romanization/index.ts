@@ -1,2 +1,2 @@
-export { toPoj, toTailo } from './convert';
+export { isRomanization, toPoj, toTailo } from './convert';
 export { hasTone, searchKeys, tailoKey, toneKey, typedKey } from './keys';

@@ -24,7 +24,9 @@ export async function ensureDictionary(options: Options): Promise<string> {
   } catch (error) {
     if (!(error instanceof DownloadError)) throw error;
     if (!options.allowCoreOnly) {
-      throw new Error(`${error.message} Try again, or set DICTIONARY_SOURCES to a folder that has the ministry's files.`);
+      throw new Error(
+        `${error.message} Try again, or set DICTIONARY_SOURCES to a folder that has the ministry's files.`,
+      );
     }
     await buildDictionary(null, output);
     return `The ministry can't be reached, so the app starts on our core words, without recordings. ${error.message}`;

@@ -4,13 +4,17 @@ import subsetFont from 'subset-font';
 import type { DictEntry } from '@/features/dictionary/lib';
 import { hasHanzi } from '@/lib/text';
 
-const HANZI_FONT = require.resolve('@expo-google-fonts/noto-sans-tc/500Medium/NotoSansTC_500Medium.ttf');
+const HANZI_FONT =
+  require.resolve('@expo-google-fonts/noto-sans-tc/500Medium/NotoSansTC_500Medium.ttf');
 const LATIN_FONT = require.resolve('@expo-google-fonts/noto-sans/500Medium/NotoSans_500Medium.ttf');
-const RARE_SOURCE = require.resolve('@fontsource/lxgw-wenkai/files/lxgw-wenkai-latin-700-normal.woff');
+const RARE_SOURCE =
+  require.resolve('@fontsource/lxgw-wenkai/files/lxgw-wenkai-latin-700-normal.woff');
 
 function lackedBy(fontBytes: Buffer, characters: string[]): string[] {
   const font = create(fontBytes) as Font;
-  return characters.filter((character) => !font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0));
+  return characters.filter(
+    (character) => !font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
+  );
 }
 
 /** Cuts a font of the Hanzi that the main font lacks. Fails if any Hanzi or mark has no glyph. */

@@ -43,7 +43,8 @@ function registerOf(readingCell: string): Word['register'] {
 
 function byEntry<Row extends { 詞目id: string }>(rows: Row[], values: (row: Row) => string[]) {
   const grouped = new Map<string, string[]>();
-  for (const row of rows) grouped.set(row.詞目id, [...(grouped.get(row.詞目id) ?? []), ...values(row)]);
+  for (const row of rows)
+    grouped.set(row.詞目id, [...(grouped.get(row.詞目id) ?? []), ...values(row)]);
   return (id: string) => grouped.get(id)?.filter(Boolean) ?? [];
 }
 

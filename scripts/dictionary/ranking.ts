@@ -24,11 +24,14 @@ export function rankWords(words: Word[], examples: Example[], coreIds: Set<strin
   }
 
   function usesOf(word: Word): number {
-    const uses = [word.tailo, ...word.otherReadings].map(wordsIn).flatMap((spoken) =>
-      (examplesWith.get(spoken[0] ?? '') ?? []).filter(
-        ({ hanzi, tailo }) => hanzi.includes(word.hanzi) && tailo.includes(` ${spoken.join(' ')} `),
-      ),
-    );
+    const uses = [word.tailo, ...word.otherReadings]
+      .map(wordsIn)
+      .flatMap((spoken) =>
+        (examplesWith.get(spoken[0] ?? '') ?? []).filter(
+          ({ hanzi, tailo }) =>
+            hanzi.includes(word.hanzi) && tailo.includes(` ${spoken.join(' ')} `),
+        ),
+      );
     return new Set(uses).size + (coreIds.has(word.id) ? CORE_WORD_BONUS : 0);
   }
 

@@ -38,7 +38,9 @@ export function toRecord(word: Word, written: Map<string, string>, clip?: Clip):
       readings: unique(readings.map(tailoKey)),
       keys: unique(readings.flatMap(searchKeys)),
       meanings: unique([...mandarin, english].flatMap(glossPieces)),
-      coreMeanings: core ? unique([mandarinGloss, simplifiedGloss, english].flatMap(glossPieces)) : [],
+      coreMeanings: core
+        ? unique([mandarinGloss, simplifiedGloss, english].flatMap(glossPieces))
+        : [],
       mandarin: fold(mandarin.join(' ')),
       english: fold(english),
     },

@@ -52,7 +52,9 @@ async function readCells(file: string, wanted: string[]) {
 }
 
 type Layout = Record<string, readonly string[]>;
-export type Sheets<Of extends Layout> = { [Sheet in keyof Of]: Record<Of[Sheet][number], string>[] };
+export type Sheets<Of extends Layout> = {
+  [Sheet in keyof Of]: Record<Of[Sheet][number], string>[];
+};
 
 /** Reads the given columns of the given sheets. One that is missing is an error that names it. */
 export async function readSheets<Of extends Layout>(file: string, layout: Of) {

@@ -18,7 +18,8 @@ function projectHash(): string {
   );
   const hash = createHash('sha256');
   for (const file of [...inFolders, ...INPUT_FILES].sort()) {
-    if (/(?<!\.test)\.(ts|json|tsv)$/.test(file)) hash.update(fs.readFileSync(path.join(ROOT, file)));
+    if (/(?<!\.test)\.(ts|json|tsv)$/.test(file))
+      hash.update(fs.readFileSync(path.join(ROOT, file)));
   }
   return hash.digest('hex');
 }
@@ -40,5 +41,7 @@ export function isFresh(output: string, sources: Sources): boolean {
   if (!fs.existsSync(file)) return false;
   const stamp = JSON.parse(fs.readFileSync(file, 'utf8'));
   const areAtHand = Object.values(sources).every((source) => fs.existsSync(source));
-  return stamp.project === projectHash() && (!areAtHand || stamp.sources === sourcesVersion(sources));
+  return (
+    stamp.project === projectHash() && (!areAtHand || stamp.sources === sourcesVersion(sources))
+  );
 }

@@ -1,0 +1,5 @@
+import { TabNavigator } from '@/features/shell';
+
+export default function TabsRoute() {
+  return <TabNavigator />;
+}

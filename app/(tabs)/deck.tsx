@@ -1,0 +1,5 @@
+import { DeckScreen } from '@/features/deck';
+
+export default function DeckRoute() {
+  return <DeckScreen />;
+}

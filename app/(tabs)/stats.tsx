@@ -1,0 +1,5 @@
+import { StatsScreen } from '@/features/stats';
+
+export default function StatsRoute() {
+  return <StatsScreen />;
+}

@@ -1,0 +1,5 @@
+import { LookupScreen } from '@/features/ai';
+
+export default function LookupRoute() {
+  return <LookupScreen />;
+}

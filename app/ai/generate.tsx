@@ -1,0 +1,5 @@
+import { GenerateScreen } from '@/features/ai';
+
+export default function GenerateRoute() {
+  return <GenerateScreen />;
+}

@@ -1,0 +1,5 @@
+import { TeacherScreen } from '@/features/ai';
+
+export default function TeacherRoute() {
+  return <TeacherScreen />;
+}

@@ -1,0 +1,5 @@
+import { EditorScreen } from '@/features/deck';
+
+export default function EditorRoute() {
+  return <EditorScreen />;
+}

@@ -1,0 +1,5 @@
+import { CommonWordsScreen } from '@/features/deck';
+
+export default function CommonWordsRoute() {
+  return <CommonWordsScreen />;
+}

@@ -1,0 +1,5 @@
+import { ConverterScreen } from '@/features/converter';
+
+export default function ConverterRoute() {
+  return <ConverterScreen />;
+}

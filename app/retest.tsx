@@ -1,0 +1,5 @@
+import { RetestScreen } from '@/features/study';
+
+export default function RetestRoute() {
+  return <RetestScreen />;
+}

@@ -1,0 +1,5 @@
+import { ReviewScreen } from '@/features/study';
+
+export default function ReviewRoute() {
+  return <ReviewScreen />;
+}

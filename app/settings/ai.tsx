@@ -1,0 +1,5 @@
+import { AiKeyScreen } from '@/features/ai';
+
+export default function AiKeyRoute() {
+  return <AiKeyScreen />;
+}

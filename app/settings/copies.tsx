@@ -1,0 +1,5 @@
+import { KeptCopiesScreen } from '@/features/backup';
+
+export default function KeptCopiesRoute() {
+  return <KeptCopiesScreen />;
+}

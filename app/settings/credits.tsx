@@ -1,0 +1,5 @@
+import { CreditsScreen } from '@/features/settings';
+
+export default function CreditsRoute() {
+  return <CreditsScreen />;
+}

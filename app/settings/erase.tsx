@@ -1,0 +1,5 @@
+import { EraseScreen } from '@/features/settings';
+
+export default function EraseRoute() {
+  return <EraseScreen />;
+}

@@ -1,0 +1,5 @@
+import { ReviewFrontScreen } from '@/features/settings';
+
+export default function ReviewFrontRoute() {
+  return <ReviewFrontScreen />;
+}

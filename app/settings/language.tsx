@@ -1,0 +1,5 @@
+import { LanguageScreen } from '@/features/settings';
+
+export default function LanguageRoute() {
+  return <LanguageScreen />;
+}

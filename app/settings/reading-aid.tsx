@@ -1,0 +1,5 @@
+import { ReadingAidScreen } from '@/features/settings';
+
+export default function ReadingAidRoute() {
+  return <ReadingAidScreen />;
+}

@@ -1,0 +1,5 @@
+import { RomanizationScreen } from '@/features/settings';
+
+export default function RomanizationRoute() {
+  return <RomanizationScreen />;
+}

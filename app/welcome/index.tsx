@@ -1,0 +1,5 @@
+import { WelcomeLanguageScreen } from '@/features/onboarding';
+
+export default function WelcomeLanguageRoute() {
+  return <WelcomeLanguageScreen />;
+}

@@ -1,0 +1,5 @@
+import { WelcomeReadingAidScreen } from '@/features/onboarding';
+
+export default function WelcomeReadingAidRoute() {
+  return <WelcomeReadingAidScreen />;
+}

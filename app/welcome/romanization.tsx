@@ -1,0 +1,5 @@
+import { WelcomeRomanizationScreen } from '@/features/onboarding';
+
+export default function WelcomeRomanizationRoute() {
+  return <WelcomeRomanizationScreen />;
+}

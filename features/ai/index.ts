@@ -1,0 +1,4 @@
+export { AiKeyScreen } from './views/AiKeyScreen';
+export { GenerateScreen } from './views/GenerateScreen';
+export { LookupScreen } from './views/LookupScreen';
+export { TeacherScreen } from './views/TeacherScreen';

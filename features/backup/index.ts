@@ -1,0 +1,3 @@
+export { TransferDialog } from './components/TransferDialog';
+export { useTransfer } from './hooks/useTransfer';
+export { KeptCopiesScreen } from './views/KeptCopiesScreen';

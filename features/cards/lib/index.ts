@@ -1,0 +1,11 @@
+export * as cardTable from './cardTable';
+export type { DeckOrder, ListedCard } from './cardTable';
+export * from './deck';
+export * as logTable from './logTable';
+export * from './schedule';
+export * as scheduleTable from './scheduleTable';
+export * from './schemas';
+export { readStreak } from './streak';
+export * from './tags';
+export * as tagTable from './tagTable';
+export type { TagCount } from './tagTable';

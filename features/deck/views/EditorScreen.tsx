@@ -1,0 +1,128 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRecorder } from '@/features/audio';
+import { useDatabase, type EditorParams } from '@/features/cards';
+import { CARD_LIMITS, type Card } from '@/features/cards/lib';
+import { useDictionary, useSpelling } from '@/features/dictionary';
+import { usePreferences } from '@/features/preferences';
+import { useServices } from '@/lib/device';
+import { ActionButton, Dialog, Field, Page, Remark, toast, Unloaded } from '@/shared/components';
+import { useAction, useLoadOnce, useTemporaryFile } from '@/shared/hooks';
+import { useParams } from '@/shared/navigation';
+import { AudioField } from '../components/AudioField';
+import { MeaningField } from '../components/MeaningField';
+import { TagsField } from '../components/TagsField';
+import { WordFields } from '../components/WordFields';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
+import { useWordCheck } from '../hooks/useWordCheck';
+import { checkDraft, loadDraft, type Draft, type DraftErrors } from '../lib/draft';
+import { saveDraft } from '../lib/saveDraft';
+
+const MAX_RECORDING_SECONDS = 15;
+
+export function EditorScreen() {
+  const { t } = useTranslation();
+  const params = useParams<EditorParams>();
+  const sources = {
+    db: useDatabase(),
+    dictionary: useDictionary(),
+    lang: usePreferences().nativeLang,
+    spell: useSpelling(),
+  };
+  const loaded = useLoadOnce(() => loadDraft(params, sources));
+  const title = params.id ? t('editor.editTitle') : t('editor.newTitle');
+
+  if (loaded.data)
+    return (
+      <CardForm title={title} firstDraft={loaded.data.draft} original={loaded.data.original} />
+    );
+  return (
+    <Page title={title}>
+      <Unloaded query={loaded} />
+    </Page>
+  );
+}
+
+function CardForm({
+  title,
+  firstDraft,
+  original,
+}: {
+  title: string;
+  firstDraft: Draft;
+  original: Card | null;
+}) {
+  const { t } = useTranslation();
+  const context = {
+    db: useDatabase(),
+    services: useServices(),
+    dictionary: useDictionary(),
+    lang: usePreferences().nativeLang,
+  };
+  const [draft, setDraft] = useState(firstDraft);
+  const [hasTriedSaving, setTriedSaving] = useState(false);
+  const onChange = (change: Partial<Draft>) => setDraft((current) => ({ ...current, ...change }));
+
+  const recorder = useRecorder(MAX_RECORDING_SECONDS, (takeUri) => onChange({ takeUri }));
+  useTemporaryFile(draft.takeUri);
+  const { entry, isDuplicate } = useWordCheck(draft, original?.id);
+  const hasChanges = JSON.stringify(draft) !== JSON.stringify(firstDraft);
+  const guard = useLeaveGuard(hasChanges || recorder.isRecording);
+  const isLeaving = guard.state === 'leaving';
+
+  const save = useAction(async () => {
+    const { content } = checkDraft(draft);
+    setTriedSaving(true);
+    if (!content) return;
+    // An unchanged card keeps its date, so that it never beats a real edit in a merge.
+    if (hasChanges || !original) await saveDraft(context, { draft, content, original });
+    toast(t('editor.saved'));
+    guard.leave();
+  });
+
+  const errors = hasTriedSaving ? checkDraft(draft).errors : {};
+  function errorOf(field: keyof DraftErrors) {
+    if (errors[field] === 'tooLong') return t('editor.tooLong', { limit: CARD_LIMITS[field] });
+    return errors[field] && t('editor.required');
+  }
+  const section = { draft, onChange, errorOf };
+
+  return (
+    <Page
+      title={title}
+      footer={
+        <>
+          {Object.keys(errors).length > 0 && <Remark text={t('editor.checkFields')} />}
+          {isDuplicate && !isLeaving && <Remark text={t('editor.duplicate')} ink="hard" />}
+          <ActionButton
+            emphasis="main"
+            label={t('common.save')}
+            busy={save.busy}
+            disabled={recorder.isRecording || isLeaving}
+            onPress={() => save.run()}
+          />
+        </>
+      }
+    >
+      <WordFields {...section} />
+      <MeaningField {...section} entry={entry} />
+      <AudioField {...section} entry={entry} recorder={recorder} />
+      <Field
+        label={t('editor.notes')}
+        value={draft.notes}
+        onChangeText={(notes) => onChange({ notes })}
+        error={errorOf('notes')}
+        multiline
+      />
+      <TagsField {...section} />
+      {guard.state === 'asking' && (
+        <Dialog
+          title={t('editor.discardTitle')}
+          actions={[{ label: t('editor.discard'), emphasis: 'danger', onPress: guard.leave }]}
+          dismissLabel={t('editor.keepEditing')}
+          onDismiss={guard.stay}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,3 @@
+export { GlossLanguage } from './components/GlossLanguage';
+export { GlossText, WordLine } from './components/WordText';
+export * from './hooks/useDictionary';

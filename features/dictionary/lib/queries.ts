@@ -1,0 +1,115 @@
+import type { Sql, SqlValue } from '@/lib/database';
+import type { LanguageTag } from '@/lib/i18n/languages';
+import { toneKey } from '@/lib/romanization';
+import type { SearchQuery } from '@/lib/searchQuery';
+import { fold, hasHanzi } from '@/lib/text';
+import { coreWordsMeaning } from './coreWords';
+import type { DictEntry } from './entry';
+
+/** One way to match: a query for ranks, best first. */
+type Tier = [query: string, ...params: SqlValue[]];
+
+type TermKind = 'tones' | 'readings' | 'keys' | 'meanings' | 'coreMeanings';
+
+const termIs = (kind: TermKind, term: string): Tier => [
+  'SELECT rank FROM terms WHERE kind = ? AND term = ? ORDER BY rank',
+  kind,
+  term,
+];
+
+const speltAs = (text: string): Tier => [
+  `SELECT rank FROM terms WHERE kind = 'spellings' AND term = ? ORDER BY place > 0, rank`,
+  text,
+];
+
+// Keys hold only a to z, and "{" is the character after "z".
+const keyStartsWith = (key: string): Tier => [
+  `SELECT DISTINCT rank FROM terms WHERE kind = 'keys' AND term BETWEEN ? AND ? ORDER BY rank`,
+  key,
+  `${key}{`,
+];
+
+const textHolds = (column: 'spellings' | 'english' | 'mandarin', text: string): Tier => [
+  `SELECT rank FROM texts WHERE instr(${column}, ?) ORDER BY rank`,
+  text,
+];
+
+const englishWordStartsWith = (text: string): Tier => [
+  `SELECT rank FROM texts WHERE instr(english, ?) AND instr(' ' || english, ?) ORDER BY rank`,
+  text,
+  ` ${text}`,
+];
+
+const oneOf = (ids: string[]): Tier => [
+  'SELECT rank FROM entries WHERE id IN (SELECT value FROM json_each(?)) ORDER BY rank',
+  JSON.stringify(ids),
+];
+
+function tiersFor({ text, reading }: SearchQuery, lang: LanguageTag): Tier[] {
+  const core = coreWordsMeaning(text, lang);
+  const everydayMeaning = [oneOf(core.whole), termIs('coreMeanings', text)];
+
+  if (!reading) {
+    return [
+      speltAs(text),
+      ...everydayMeaning,
+      termIs('meanings', text),
+      textHolds('spellings', text),
+      oneOf(core.part),
+      textHolds(hasHanzi(text) ? 'mandarin' : 'english', text),
+    ];
+  }
+  return [
+    ...(reading.tones ? [termIs('tones', reading.tones)] : []),
+    ...everydayMeaning,
+    termIs('readings', reading.tailo),
+    termIs('keys', reading.typed),
+    termIs('meanings', text),
+    keyStartsWith(reading.typed),
+    oneOf(core.part),
+    englishWordStartsWith(text),
+    ...reading.keys.filter((key) => key !== reading.typed).map(keyStartsWith),
+    textHolds('english', text),
+  ];
+}
+
+async function readEntries(sql: Sql, query: string, params: SqlValue[]): Promise<DictEntry[]> {
+  return (await sql.column<string>(query, params)).map((json) => JSON.parse(json));
+}
+
+/** Goes down the tiers and stops once it has enough, so a broad query never scans. */
+export async function searchEntries(
+  sql: Sql,
+  query: SearchQuery,
+  lang: LanguageTag,
+  limit: number,
+) {
+  const ranks = new Set<number>();
+  for (const [select, ...params] of tiersFor(query, lang)) {
+    const found = await sql.column<number>(`${select} LIMIT ?`, [...params, limit]);
+    for (const rank of found) ranks.add(rank);
+    if (ranks.size >= limit) break;
+  }
+  return readEntries(
+    sql,
+    'SELECT entry FROM json_each(?) AS found JOIN entries ON rank = found.value ORDER BY found.key',
+    [JSON.stringify([...ranks].slice(0, limit))],
+  );
+}
+
+export async function entryById(sql: Sql, id: string) {
+  const [entry] = await readEntries(sql, 'SELECT entry FROM entries WHERE id = ?', [id]);
+  return entry ?? null;
+}
+
+/** Surnames and places are ranked last, so a main entry wins. */
+export async function entryForWord(sql: Sql, hanzi: string, reading: string) {
+  const [entry] = await readEntries(
+    sql,
+    `SELECT entry FROM terms AS spelling JOIN terms AS tone USING (rank) JOIN entries USING (rank)
+     WHERE spelling.kind = 'spellings' AND spelling.term = ? AND tone.kind = 'tones' AND tone.term = ?
+     ORDER BY rank LIMIT 1`,
+    [fold(hanzi), toneKey(reading)],
+  );
+  return entry ?? null;
+}

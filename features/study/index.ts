@@ -1,0 +1,2 @@
+export { useToday } from './hooks/useToday';
+export { RetestScreen, ReviewScreen } from './views/ReviewScreen';

@@ -1,0 +1,3 @@
+export { retestMode, reviewMode } from './modes';
+export { startSitting } from './sitting';
+export { readForecast, readToday, type Today } from './today';

@@ -1,0 +1,9 @@
+/** For tidying up, where a failure costs nothing because a later start does the job again. */
+export async function bestEffort(job: () => unknown): Promise<void> {
+  try {
+    await job();
+  } catch {}
+}
+
+/** Lets the screen draw and answer touches in the middle of a long job. */
+export const breathe = () => new Promise<void>((resolve) => setTimeout(resolve, 0));

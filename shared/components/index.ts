@@ -1,0 +1,18 @@
+export { AccessNeeded } from './AccessNeeded';
+export { ActionButton, RoundButton } from './ActionButton';
+export { Copy } from './Copy';
+export { DayBars } from './DayBars';
+export { Dialog, Overlay } from './Dialog';
+export { Field, Input, QueryBox, VERBATIM } from './Fields';
+export { Figure, Meter, Tally } from './Figures';
+export { Frost } from './Frost';
+export { Glyph, type GlyphName } from './Glyph';
+export { Lantern } from './Lantern';
+export { Column, Hairline, Line, Pane } from './Layout';
+export { Caption, Menu, MenuItem, MenuLink, MenuOption } from './Menu';
+export { Notice, Remark, Unloaded, Waiting } from './Notices';
+export { Page, usePagePadding } from './Page';
+export { Pill, Stamp } from './Pill';
+export { Annotated, Hanzi, Romanized } from './Scripts';
+export { Tap } from './Tap';
+export { toast, Toasts } from './Toasts';
