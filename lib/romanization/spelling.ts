@@ -13,7 +13,7 @@ const POJ_MARKS: Record<number, string> = { ...TAILO_MARKS, 9: '\u0306' };
 
 // The first pattern that matches a final ends on the letter that carries the tone mark.
 const TAILO_CARRIERS = [/a/, /ere/, /[eo]/, /[iu]+/, /[mn]/];
-const POJ_CARRIERS = [/^o(?=[ae](nn)?$)/, /a/, /ere/, /[eo]/, /u/, /i/, /[mn]/];
+const POJ_CARRIERS = [/^o(?=[ae](nn)?$)/, /a/, /ere/, /e/, /o/, /u/, /i/, /[mn]/];
 
 function withMark(final: string, carriers: RegExp[], mark = ''): string {
   const carrier = carriers.find((pattern) => pattern.test(final));

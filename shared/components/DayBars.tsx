@@ -23,7 +23,7 @@ export function DayBars({ days, labelled }: Props) {
         <View
           key={day.getTime()}
           accessible
-          aria-label={`${formats.date(day, 'day')}: ${formats.number(count)}`}
+          aria-label={`${formats.day(day)}: ${formats.number(count)}`}
           style={styles.day}
         >
           {labelled && <BarLabel text={formats.number(count)} />}
@@ -34,7 +34,7 @@ export function DayBars({ days, labelled }: Props) {
               backgroundColor: count > 0 ? scheme.link : scheme.edge,
             }}
           />
-          {labelled && <BarLabel text={formats.date(day, 'weekday')} />}
+          {labelled && <BarLabel text={formats.weekday(day)} />}
         </View>
       ))}
     </View>

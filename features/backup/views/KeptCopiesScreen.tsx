@@ -49,7 +49,7 @@ export function KeptCopiesScreen() {
             <MenuLink
               key={copy.name}
               glyph="clock"
-              label={formats.date(copy.madeAt, 'moment')}
+              label={formats.moment(copy.madeAt)}
               detail={`${t(`copies.reasons.${copy.reason}`)} · ${t('deck.cards', { count: copy.cardCount })}`}
               onPress={() => ask.run(copy)}
             />
@@ -59,7 +59,7 @@ export function KeptCopiesScreen() {
       {asked && (
         <Dialog
           title={t('copies.restoreTitle')}
-          body={t('copies.restoreBody', { when: formats.date(asked.copy.madeAt, 'moment') })}
+          body={t('copies.restoreBody', { when: formats.moment(asked.copy.madeAt) })}
           actions={
             restore.busy
               ? []

@@ -42,7 +42,10 @@ function TopicRow({ topic, words, missingCount }: TopicProgress) {
   const services = useServices();
   const { nativeLang: lang } = usePreferences();
   const name = t(`topics.${topic}`);
-  const sample = words.slice(0, SAMPLE_WORDS).map((word) => word.hanzi);
+  const sample = words
+    .slice(0, SAMPLE_WORDS)
+    .map((word) => word.hanzi)
+    .join('・');
 
   const add = useAction(async () => {
     const added = await addTopic(db, services, { topic, tag: name, lang });
@@ -54,7 +57,7 @@ function TopicRow({ topic, words, missingCount }: TopicProgress) {
       label={name}
       detail={
         <>
-          <Hanzi text={sample.join('・')} size={15} ink="link" />
+          <Hanzi text={sample} size={15} ink="link" />
           <Copy kind="note" ink="quiet">
             {t('commonWords.inDeck', { done: words.length - missingCount, total: words.length })}
           </Copy>

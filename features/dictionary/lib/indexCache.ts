@@ -9,7 +9,9 @@ const PREFIX = 'dictionary-';
 const TABLES = `
   CREATE TEMP TABLE records (rank INTEGER PRIMARY KEY, record TEXT, search TEXT);
   CREATE TABLE entries (rank INTEGER PRIMARY KEY, id TEXT UNIQUE, entry TEXT);
-  CREATE TABLE texts (rank INTEGER PRIMARY KEY, spellings TEXT, english TEXT, mandarin TEXT);
+  CREATE TABLE spellings (rank INTEGER PRIMARY KEY, text TEXT);
+  CREATE TABLE english (rank INTEGER PRIMARY KEY, text TEXT);
+  CREATE TABLE mandarin (rank INTEGER PRIMARY KEY, text TEXT);
   CREATE TABLE terms (
     kind TEXT, term TEXT, rank INTEGER, place INTEGER, PRIMARY KEY (kind, term, rank)
   ) WITHOUT ROWID;`;
@@ -18,10 +20,11 @@ const LOAD = `INSERT INTO records SELECT key, value, value -> 'search' FROM json
 
 const FILL = `
   INSERT INTO entries SELECT rank, record ->> 'id', json_remove(record, '$.search') FROM records;
-  INSERT INTO texts
-    SELECT rank, (SELECT group_concat(value, char(10)) FROM json_each(search, '$.spellings')),
-           search ->> 'english', search ->> 'mandarin'
+  INSERT INTO spellings
+    SELECT rank, (SELECT group_concat(value, char(10)) FROM json_each(search, '$.spellings'))
     FROM records;
+  INSERT INTO english SELECT rank, search ->> 'english' FROM records;
+  INSERT INTO mandarin SELECT rank, search ->> 'mandarin' FROM records;
   INSERT INTO terms
     SELECT list.key, term.value, rank, term.key
     FROM records, json_each(search) AS list, json_each(list.value) AS term

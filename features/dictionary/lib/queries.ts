@@ -29,13 +29,14 @@ const keyStartsWith = (key: string): Tier => [
   `${key}{`,
 ];
 
-const textHolds = (column: 'spellings' | 'english' | 'mandarin', text: string): Tier => [
-  `SELECT rank FROM texts WHERE instr(${column}, ?) ORDER BY rank`,
+const textHolds = (table: 'spellings' | 'mandarin', text: string): Tier => [
+  `SELECT rank FROM ${table} WHERE instr(text, ?) ORDER BY rank`,
   text,
 ];
 
-const englishWordStartsWith = (text: string): Tier => [
-  `SELECT rank FROM texts WHERE instr(english, ?) AND instr(' ' || english, ?) ORDER BY rank`,
+// The start of a word leads, so "eating" comes before "weather".
+const englishHolds = (text: string): Tier => [
+  `SELECT rank FROM english WHERE instr(text, ?) ORDER BY NOT instr(' ' || text, ?), rank`,
   text,
   ` ${text}`,
 ];
@@ -56,7 +57,7 @@ function tiersFor({ text, reading }: SearchQuery, lang: LanguageTag): Tier[] {
       termIs('meanings', text),
       textHolds('spellings', text),
       oneOf(core.part),
-      textHolds(hasHanzi(text) ? 'mandarin' : 'english', text),
+      hasHanzi(text) ? textHolds('mandarin', text) : englishHolds(text),
     ];
   }
   return [
@@ -67,9 +68,8 @@ function tiersFor({ text, reading }: SearchQuery, lang: LanguageTag): Tier[] {
     termIs('meanings', text),
     keyStartsWith(reading.typed),
     oneOf(core.part),
-    englishWordStartsWith(text),
+    englishHolds(text),
     ...reading.keys.filter((key) => key !== reading.typed).map(keyStartsWith),
-    textHolds('english', text),
   ];
 }
 

@@ -11,6 +11,8 @@ export const TABS = [
   { route: 'stats', label: 'tabs.stats', glyph: 'bar-chart-2' },
 ] as const;
 
+const inkOf = (isCurrent: boolean) => (isCurrent ? 'link' : 'quiet');
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const scheme = useScheme();
@@ -20,7 +22,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <Frost role="tablist" style={[styles.bar, { bottom: insets.bottom + space.snug }]}>
       {TABS.map(({ route, label, glyph }) => {
         const isCurrent = route === current;
-        const ink = isCurrent ? 'link' : 'quiet';
+        const ink = inkOf(isCurrent);
         return (
           <Tap
             key={route}

@@ -40,7 +40,7 @@ export function DamagedDeckScreen({ copy, onRecreate }: DamagedProps) {
         {copy && (
           <>
             <Copy kind="strong" centred>
-              {`${formats.date(copy.madeAt, 'moment')} · ${t('deck.cards', { count: copy.cardCount })}`}
+              {`${formats.moment(copy.madeAt)} · ${t('deck.cards', { count: copy.cardCount })}`}
             </Copy>
             <ActionButton
               emphasis="main"

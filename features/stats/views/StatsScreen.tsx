@@ -54,7 +54,7 @@ function StatsPanes({ stats }: { stats: Stats }) {
         <Line style={{ justifyContent: 'space-between' }} aria-hidden>
           {ends.map(({ day }) => (
             <Copy key={day.getTime()} kind="tiny" ink="quiet">
-              {formats.date(day, 'day')}
+              {formats.day(day)}
             </Copy>
           ))}
         </Line>

@@ -35,7 +35,7 @@ export function ReviewEnding({ sitting }: { sitting: Sitting }) {
           <Copy centred>
             {t('summary.comingBack', {
               count: returning.length,
-              time: formats.date(returning[0].dueAt, 'time'),
+              time: formats.time(returning[0].dueAt),
             })}
           </Copy>
         )}
