@@ -11,6 +11,9 @@ export const corner = { chip: 6, control: 12, pane: 16, sheet: 28, flashcard: 36
 
 export const TOUCH_SIZE = 44;
 
+/** Past this font scale, things that sit side by side take more rows. */
+export const LARGE_TEXT = 1.25;
+
 /** In milliseconds. Reanimated skips these animations under Reduce Motion. */
 export const tempo = { appear: 180, turn: 240 } as const;
 

@@ -16,6 +16,7 @@ export const dark = {
   danger: '#FF9C91',
   lantern: '#F4BF6A',
   onLantern: '#2A1C08',
+  lanternWash: '#F4BF6A1F',
   again: '#FF9C91',
   hard: '#F8B877',
   good: '#96C5FA',
@@ -42,11 +43,13 @@ export const light: Scheme = {
   danger: '#AE221B',
   lantern: '#F4BF6A',
   onLantern: '#2A1C08',
+  lanternWash: '#F4BF6A3D',
   again: '#AE221B',
   hard: '#8C4700',
   good: '#1B5799',
   easy: '#1B6637',
 };
 
-/** A faint fill of an opaque colour, for the ground under text of that colour. */
-export const wash = (colour: string) => `${colour}1F`;
+/** The faint ground under text of this ink. A link's is amber, so that it never reads as a warning. */
+export const wash = (scheme: Scheme, ink: Ink) =>
+  ink === 'link' ? scheme.lanternWash : `${scheme[ink]}1F`;

@@ -1,4 +1,4 @@
-import { toPoj, toTailo } from './convert';
+import { isRomanization, toPoj, toTailo } from './convert';
 import { respell, spellOutSigns, TONE_SIGNS } from './syllable';
 
 // People who can't type o͘ and ⁿ write these instead.
@@ -42,8 +42,8 @@ export function searchKeys(text: string): string[] {
     NASAL.map((n) => lettersOf(poj.replace(/o\u0358/g, o).replace(/ⁿ/g, n))),
   );
   const typed = typedKey(text);
-  // A last "c" is a "ch" that is still being typed.
-  const mixed = respell(typed.replace(/c$/, 'ch'));
-  const keys = [tailoKey(text), ...pojKeys, typed, ...(typed.includes('c') ? [mixed] : [])];
+  const keys = [tailoKey(text), ...pojKeys, typed];
+  // Letters that don't part into syllables may still mix the systems, or end halfway through "ch".
+  if (!isRomanization(narrow(text))) keys.push(respell(typed.replace(/c$/, 'ch')));
   return [...new Set(keys)].filter(Boolean);
 }

@@ -12,7 +12,7 @@ function groundOf(emphasis: Emphasis, scheme: Scheme) {
   return {
     main: { backgroundColor: scheme.lantern, borderColor: scheme.lantern },
     plain: { backgroundColor: scheme.pane, borderColor: scheme.edge },
-    danger: { backgroundColor: wash(scheme.danger), borderColor: wash(scheme.danger) },
+    danger: { backgroundColor: wash(scheme, 'danger'), borderColor: wash(scheme, 'danger') },
     link: { backgroundColor: 'transparent', borderColor: 'transparent' },
   }[emphasis];
 }

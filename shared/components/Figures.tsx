@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormats } from '@/lib/i18n';
-import { corner, space, useScheme, wash, type Ink } from '@/theme';
+import { corner, LARGE_TEXT, space, useScheme, wash, type Ink } from '@/theme';
 import { Copy } from './Copy';
 import { Line } from './Layout';
 
@@ -15,12 +15,12 @@ export function Figure({
   ink?: Ink;
 }) {
   const scheme = useScheme();
-  const flexBasis = 110 * useWindowDimensions().fontScale;
+  const flexBasis = useWindowDimensions().fontScale > LARGE_TEXT ? '100%' : '40%';
   return (
     <View
       accessible
       aria-label={`${label}: ${value}`}
-      style={[styles.figure, { flexBasis, backgroundColor: wash(scheme[ink]) }]}
+      style={[styles.figure, { flexBasis, backgroundColor: wash(scheme, ink) }]}
     >
       <Copy
         kind="figure"

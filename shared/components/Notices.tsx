@@ -28,7 +28,7 @@ type NoticeProps = { glyph: GlyphName; title: string; body?: string; children?: 
 export function Notice({ glyph, title, body, children }: NoticeProps) {
   return (
     <Column style={styles.notice}>
-      <View style={[styles.disc, { backgroundColor: wash(useScheme().link) }]}>
+      <View style={[styles.disc, { backgroundColor: wash(useScheme(), 'link') }]}>
         <Glyph name={glyph} size={26} ink="link" />
       </View>
       <Copy kind="heading" role="heading" centred>

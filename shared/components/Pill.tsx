@@ -40,7 +40,7 @@ export function Pill({ label, detail, glyph, selected, ...rest }: PillProps) {
 /** A small fact to read. */
 export function Stamp({ label, ink = 'quiet' }: { label: string; ink?: Ink }) {
   return (
-    <View style={[styles.stamp, { backgroundColor: wash(useScheme()[ink]) }]}>
+    <View style={[styles.stamp, { backgroundColor: wash(useScheme(), ink) }]}>
       <Copy kind="tiny" ink={ink}>
         {label}
       </Copy>

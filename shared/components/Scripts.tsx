@@ -65,10 +65,6 @@ export function Annotated({ text, aid, reader, size, ink, centred }: AnnotatedPr
   );
   if (!groups) return <Characters text={text} size={size} ink={ink} centred={centred} />;
 
-  const readingStyle = leftToRight(
-    aid === 'zhuyin' ? FONTS.hanzi : FONTS.romanization,
-    Math.max(10, size * 0.46),
-  );
   return (
     <View
       accessible
@@ -80,9 +76,9 @@ export function Annotated({ text, aid, reader, size, ink, centred }: AnnotatedPr
           {group.map((piece, index) => (
             <View key={index} style={styles.piece}>
               {piece.reading !== undefined && (
-                <Copy ink="quiet" style={[readingStyle, styles.reading]}>
-                  {piece.reading}
-                </Copy>
+                <View style={styles.reading}>
+                  <Hanzi text={piece.reading} size={Math.max(10, size * 0.46)} ink="quiet" />
+                </View>
               )}
               <Characters text={piece.text} size={size} ink={ink} />
             </View>

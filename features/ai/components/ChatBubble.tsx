@@ -20,7 +20,7 @@ export const ChatBubble = memo(function ChatBubble({ role, text }: ChatMessage) 
   if (role === 'user') {
     return (
       <View style={[styles.question, { backgroundColor: scheme.lantern }]}>
-        <Copy ink="onLantern" selectable>
+        <Copy ink="onLantern" selectable style={{ writingDirection: 'auto' }}>
           {text}
         </Copy>
       </View>

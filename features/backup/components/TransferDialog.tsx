@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { Column, Dialog, Meter, Remark, Tally } from '@/shared/components';
+import { ActionButton, Column, Dialog, Meter, Remark, Tally } from '@/shared/components';
 import type { Transfer } from '../hooks/useTransfer';
 import type { BackupProblem } from '../lib/problems';
 import { LossTallies } from './LossTallies';
@@ -34,7 +34,6 @@ export function TransferDialog({ transfer: { step, close } }: { transfer: Transf
           title={t('backup.clashTitle', { count: step.staged.clashCount })}
           body={t('backup.mergeHint')}
           actions={[
-            { label: t('backup.merge'), emphasis: 'main', onPress: () => step.choose('merge') },
             {
               label: t('backup.replace'),
               emphasis: 'danger',
@@ -43,6 +42,11 @@ export function TransferDialog({ transfer: { step, close } }: { transfer: Transf
           ]}
           onDismiss={() => step.choose(null)}
         >
+          <ActionButton
+            emphasis="main"
+            label={t('backup.merge')}
+            onPress={() => step.choose('merge')}
+          />
           <LossTallies heading={t('backup.replaceHint')} loss={step.staged.lossIfReplaced} />
         </Dialog>
       );

@@ -62,7 +62,8 @@ export async function stageImport(
   onProgress: OnProgress,
 ): Promise<StagedImport> {
   const { databaseCache, files } = services;
-  const incomingPath = databaseCache.pathOf(INCOMING_DECK);
+  const withStaged = <Result>(work: () => Promise<Result>) =>
+    withIncoming(db, databaseCache.pathOf(INCOMING_DECK), work);
   const recordings: string[] = [];
 
   const discard = () =>
@@ -77,14 +78,14 @@ export async function stageImport(
     const takesSettings = choice === 'replace' || (await cardTable.count(db)) === 0;
     const change = choice === 'replace' ? replaceDeck : mergeDeck;
     const counts = await withKeptCopy(db, services, 'import', () =>
-      withIncoming(db, incomingPath, () => db.transaction(change)),
+      withStaged(() => db.transaction(change)),
     );
     return { counts, settings: takesSettings ? settings : {} };
   }
 
   try {
     const settings = await stage(services, picked, recordings, onProgress);
-    return await withIncoming(db, incomingPath, async () => ({
+    return await withStaged(async () => ({
       clashCount: await countClashes(db),
       lossIfReplaced: await lossFromReplacing(db),
       apply: (choice: ImportChoice) => apply(choice, settings).finally(discard),

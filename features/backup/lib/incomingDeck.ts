@@ -4,6 +4,7 @@ import type { Database, Sql } from '@/lib/database';
 // An import and a restore both bring in a second database with the deck's tables. It is attached
 // as `incoming`, so that one transaction takes it over whole.
 
+/** Each comes before those that refer to it. */
 const DECK_TABLES = ['cards', 'card_tags', 'schedules', 'review_logs'];
 
 export async function withIncoming<Result>(
@@ -43,9 +44,9 @@ export async function lossFromReplacing(sql: Sql): Promise<Loss> {
 export type ImportCounts = { added: number; updated: number; kept: number };
 
 export async function replaceDeck(sql: Sql): Promise<ImportCounts> {
+  for (const table of [...DECK_TABLES].reverse()) await sql.exec(`DELETE FROM main.${table}`);
   for (const table of DECK_TABLES) {
-    await sql.exec(`DELETE FROM main.${table};
-                    INSERT INTO main.${table} SELECT * FROM incoming.${table};`);
+    await sql.exec(`INSERT INTO main.${table} SELECT * FROM incoming.${table}`);
   }
   return { added: await sql.number('SELECT count(*) FROM main.cards'), updated: 0, kept: 0 };
 }

@@ -26,7 +26,7 @@ export function createScanner() {
     } else if (!list && typeof key === 'string' && Object.hasOwn(outlineSchema.shape, key)) {
       outline[key] = value;
       // Many a JSON file has a version or settings.
-      if (key === 'settings' || (key === 'version' && typeof value !== 'number')) return;
+      if (key === 'settings' || (key === 'version' && value !== BACKUP_VERSION)) return;
     } else {
       return;
     }
@@ -36,7 +36,7 @@ export function createScanner() {
 
   function refuseIfNewer() {
     const { version } = outline;
-    if (typeof version === 'number' && version > BACKUP_VERSION) {
+    if (looksLikeBackup && typeof version === 'number' && version > BACKUP_VERSION) {
       throw new BackupError({ kind: 'newer' });
     }
   }

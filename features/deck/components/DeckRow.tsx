@@ -29,7 +29,7 @@ export const DeckRow = memo(function DeckRow({ card, onDelete, ...due }: Props) 
   const swipeable = useRef<SwipeableMethods>(null);
 
   const renderBin = () => (
-    <View style={[styles.bin, { backgroundColor: wash(scheme.danger) }]}>
+    <View style={[styles.bin, { backgroundColor: wash(scheme, 'danger') }]}>
       <Glyph name="trash-2" ink="danger" />
     </View>
   );

@@ -1,7 +1,7 @@
 import { useRecyclingState } from '@shopify/flash-list';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { PlayButton } from '@/features/audio';
 import { soundOfEntry } from '@/features/audio/lib';
 import { GlossLanguage, GlossText, useSpelling, WordLine } from '@/features/dictionary';
@@ -10,6 +10,7 @@ import { usePreferences } from '@/features/preferences';
 import {
   Column,
   Copy,
+  Glyph,
   Hairline,
   Hanzi,
   Line,
@@ -35,15 +36,14 @@ export const EntryResult = memo(function EntryResult({
   const [isOpen, setOpen] = useRecyclingState(false, [entry.id]);
 
   return (
-    <Pane style={styles.result}>
+    <Pane gap="hair" style={styles.result}>
       <Line gap="tight">
         <Tap aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={styles.summary}>
           <WordLine hanzi={entry.hanzi} tailo={entry.tailo}>
             {entry.register && <Stamp label={t(`search.${entry.register}`)} />}
             {isInDeck && <Stamp label={t('search.inDeck')} ink="easy" />}
+            <Glyph name={isOpen ? 'chevron-up' : 'chevron-down'} size={16} ink="quiet" />
           </WordLine>
-          <GlossText gloss={gloss} size={15} />
-          <GlossLanguage gloss={gloss} />
         </Tap>
         <PlayButton sound={soundOfEntry(entry)} />
         <RoundButton
@@ -53,6 +53,10 @@ export const EntryResult = memo(function EntryResult({
           onPress={() => onPick(entry)}
         />
       </Line>
+      <Pressable onPress={() => setOpen(!isOpen)} style={styles.gloss}>
+        <GlossText gloss={gloss} size={15} />
+        <GlossLanguage gloss={gloss} />
+      </Pressable>
       {isOpen && <Definition entry={entry} />}
     </Pane>
   );
@@ -87,6 +91,13 @@ function Definition({ entry }: { entry: DictEntry }) {
 
 const styles = StyleSheet.create({
   result: { marginBottom: space.tight, padding: space.snug },
-  summary: { flex: 1, gap: space.hair, alignItems: 'flex-start', paddingHorizontal: space.hair },
-  definition: { alignItems: 'flex-start', paddingHorizontal: space.hair },
+  summary: { flex: 1, justifyContent: 'center', paddingHorizontal: space.hair },
+  gloss: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.tight,
+    paddingHorizontal: space.hair,
+  },
+  definition: { alignItems: 'flex-start', padding: space.hair },
 });

@@ -30,7 +30,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             aria-label={t(label)}
             aria-selected={isCurrent}
             onPress={() => navigation.navigate(route)}
-            style={[styles.tab, isCurrent && { backgroundColor: wash(scheme.link) }]}
+            style={[styles.tab, isCurrent && { backgroundColor: wash(scheme, 'link') }]}
           >
             <Glyph name={glyph} ink={ink} />
             <Copy

@@ -2,11 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GRADES, type Grade } from '@/features/cards/lib';
 import { ActionButton, Copy, Tap } from '@/shared/components';
-import { corner, space, useScheme, wash } from '@/theme';
+import { corner, LARGE_TEXT, space, useScheme, wash } from '@/theme';
 
 const TILE_HEIGHT = 66;
-/** Larger text than this gets two tiles a row. */
-const LARGE_TEXT = 1.25;
 
 type Props = {
   revealed: boolean;
@@ -46,7 +44,7 @@ export function AnswerButtons({ revealed, intervalAfter, onReveal, onGrade }: Pr
       {GRADES.map((grade) => {
         const name = t(`grades.${grade}`);
         const interval = intervalAfter?.(grade);
-        const colours = { backgroundColor: wash(scheme[grade]), borderColor: scheme[grade] };
+        const colours = { backgroundColor: wash(scheme, grade), borderColor: scheme[grade] };
         return (
           <Tap
             key={grade}
