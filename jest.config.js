@@ -1,3 +1,5 @@
+const expoPreset = require('jest-expo/jest-preset');
+
 const common = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(dist|.cache|assets/generated)/'],
@@ -9,6 +11,16 @@ const screensOn = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.test.tsx'],
   resolver: 'react-native-worklets/jest/resolver.js',
+  // These two hold worklets, which have to go through Babel from their source, as under Metro.
+  transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(@gorhom|'),
+  ),
+  moduleNameMapper: {
+    ...common.moduleNameMapper,
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    '^(react-native-gesture-handler|@gorhom/bottom-sheet)$': '$1/src',
+  },
   setupFilesAfterEnv: ['<rootDir>/test/setup/screens.ts'],
 });
 

@@ -1,4 +1,4 @@
-import { hasTone, searchKeys, tailoKey, toneKey, typedKey } from './romanization';
+import { fullKeys, hasTone, tailoKey, toneKey, typedKey } from './romanization';
 import { fold } from './text';
 
 /** What was typed, in the forms that the deck and the dictionary are indexed by. */
@@ -22,6 +22,6 @@ export function parseQuery(input: string): SearchQuery | null {
   const tones = hasTone(typed) ? toneKey(typed) : null;
   return {
     text,
-    reading: { typed: typedKey(typed), tailo: tailoKey(typed), tones, keys: searchKeys(typed) },
+    reading: { typed: typedKey(typed), tailo: tailoKey(typed), tones, keys: fullKeys(typed) },
   };
 }

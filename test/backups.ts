@@ -83,5 +83,6 @@ export async function wholeDeck(phone) {
     schedules: sortedBy(await phone.schedules(), 'cardId'),
     logs: sortedBy(await phone.logs(), 'id'),
     tags: await phone.db.all('SELECT * FROM card_tags'),
+    terms: await phone.db.all('SELECT * FROM card_terms'),
   };
 }

@@ -24,6 +24,7 @@ type Scheduler = <Result>(job: () => Promise<Result>) => Promise<Result>;
 
 // Android gives SQLite no folder for temporary files, hence temp_store.
 const PRAGMAS = `
+  PRAGMA cache_size = -16000;
   PRAGMA foreign_keys = ON;
   PRAGMA synchronous = FULL;
   PRAGMA secure_delete = ON;

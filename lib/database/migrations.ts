@@ -19,12 +19,20 @@ export const MIGRATIONS: readonly string[] = [
      createdAt TEXT NOT NULL,
      updatedAt TEXT NOT NULL,
      source TEXT NOT NULL,
-     searchKeys TEXT NOT NULL,
      searchText TEXT NOT NULL
    ) STRICT;
    CREATE INDEX cards_by_age ON cards (createdAt, id);
    CREATE INDEX cards_by_hanzi ON cards (hanzi);
-   CREATE INDEX cards_for_search ON cards (dictEntryId, searchKeys, searchText);
+   CREATE INDEX cards_by_entry ON cards (dictEntryId);
+   CREATE INDEX cards_by_text ON cards (searchText);
+
+   CREATE TABLE card_terms (
+     kind TEXT NOT NULL,
+     term TEXT NOT NULL,
+     cardId TEXT NOT NULL REFERENCES cards (id) DEFERRABLE INITIALLY DEFERRED,
+     PRIMARY KEY (kind, term, cardId)
+   ) STRICT, WITHOUT ROWID;
+   CREATE INDEX card_terms_by_card ON card_terms (cardId);
 
    CREATE TABLE card_tags (
      tagKey TEXT NOT NULL,

@@ -1,2 +1,2 @@
 export { isRomanization, toPoj, toTailo } from './convert';
-export { hasTone, searchKeys, tailoKey, toneKey, typedKey } from './keys';
+export { fullKeys, hasTone, searchKeys, tailoKey, toneKey, typedKey } from './keys';

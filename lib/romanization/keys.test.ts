@@ -1,7 +1,7 @@
-import { searchKeys, toneKey } from '.';
+import { fullKeys, searchKeys, toneKey } from '.';
 
 const finds = (query: string, word: string) =>
-  searchKeys(query).some((key) => searchKeys(word).some((wordKey) => wordKey.startsWith(key)));
+  fullKeys(query).some((key) => searchKeys(word).some((wordKey) => wordKey.startsWith(key)));
 const onTheWayTo = (query: string) => [...query].map((_, index) => query.slice(0, index + 1));
 
 it.each([

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import { coreWords, createDictionary, type DictEntry } from '@/features/dictionary/lib';
 import type { LanguageTag } from '@/lib/i18n/languages';
-import { isRomanization, searchKeys, toPoj, toTailo } from '@/lib/romanization';
+import { fullKeys, isRomanization, searchKeys, toPoj, toTailo } from '@/lib/romanization';
 import { parseQuery } from '@/lib/searchQuery';
 import { runScript } from '../runScript';
 import { SPELLINGS } from '../spellings';
@@ -71,7 +71,7 @@ function checkTyping(entries: DictEntry[]) {
     const wordKeys = searchKeys(entry.tailo);
     for (const spelling of Object.values(SPELLINGS).map((spell) => spell(entry))) {
       for (let length = 1; length <= spelling.length; length++) {
-        const keys = searchKeys(spelling.slice(0, length));
+        const keys = fullKeys(spelling.slice(0, length));
         const matches = keys.some((key) => wordKeys.some((wordKey) => wordKey.startsWith(key)));
         assert(
           matches || keys.length === 0 || spelling === entry.hanzi,

@@ -1,4 +1,5 @@
 import { isChinese } from '@/lib/i18n/languages';
+import { assertLeanStart } from './leanStart';
 import type { Visitor } from './visitor';
 
 async function onboarding({ t, lang, see, shoot, tap }: Visitor) {
@@ -47,7 +48,7 @@ async function firstCard({ t, page, see, shoot, tap, tapText, type }: Visitor) {
   await shoot('search-definition');
 }
 
-async function study({ t, page, pause, see, shoot, tap }: Visitor) {
+async function study({ t, lang, page, pause, see, shoot, tap }: Visitor) {
   async function answer(grade: 'again' | 'good', shot?: string) {
     await pause();
     await tap(t('review.showAnswer'));
@@ -72,6 +73,7 @@ async function study({ t, page, pause, see, shoot, tap }: Visitor) {
   await page.reload();
   await see(t('home.caughtUp'));
   await shoot('home-after-restart');
+  await assertLeanStart(page, lang);
 }
 
 async function deck({ t, dev, page, shoot, tap }: Visitor) {

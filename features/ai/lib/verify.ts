@@ -1,4 +1,4 @@
-import { cardIdsFor } from '@/features/cards/lib';
+import { areInDeck } from '@/features/cards/lib';
 import type { DictEntry, Dictionary } from '@/features/dictionary/lib';
 import type { Sql } from '@/lib/database';
 import type { AiWord } from './tasks';
@@ -21,9 +21,9 @@ export async function verifyWords<Word extends AiWord>(
       entry: await dictionary.entryFor(word.hanzi, word.romanTailo),
     })),
   );
-  const cardIds = await cardIdsFor(
+  const inDeck = await areInDeck(
     db,
     looked.map(({ word, entry }) => ({ ...word, dictEntryId: entry?.id ?? null })),
   );
-  return looked.map((found, index) => ({ ...found, isInDeck: Boolean(cardIds[index]?.length) }));
+  return looked.map((found, index) => ({ ...found, isInDeck: Boolean(inDeck[index]) }));
 }

@@ -5,7 +5,7 @@ import type { Database, Sql } from '@/lib/database';
 // as `incoming`, so that one transaction takes it over whole.
 
 /** Each comes before those that refer to it. */
-const DECK_TABLES = ['cards', 'card_tags', 'schedules', 'review_logs'];
+const DECK_TABLES = ['cards', 'card_tags', 'card_terms', 'schedules', 'review_logs'];
 
 export async function withIncoming<Result>(
   db: Database,
@@ -71,11 +71,14 @@ const CHOOSE = `
     WHERE ours.reps IS NULL OR (theirs.reviewedAt, theirs.reps) > (ours.reviewedAt, ours.reps);`;
 
 const TAKE = `
-  INSERT OR REPLACE INTO main.cards SELECT * FROM incoming.cards WHERE id IN newer_cards;
+  INSERT OR REPLACE INTO main.cards
+    SELECT * FROM incoming.cards WHERE id IN newer_cards ORDER BY rowid;
   DELETE FROM main.card_tags WHERE cardId IN newer_cards;
   INSERT INTO main.card_tags SELECT * FROM incoming.card_tags WHERE cardId IN newer_cards;
+  DELETE FROM main.card_terms WHERE cardId IN newer_cards;
+  INSERT INTO main.card_terms SELECT * FROM incoming.card_terms WHERE cardId IN newer_cards;
   INSERT OR REPLACE INTO main.schedules
-    SELECT * FROM incoming.schedules WHERE cardId IN later_schedules;
+    SELECT * FROM incoming.schedules WHERE cardId IN later_schedules ORDER BY rowid;
   INSERT OR IGNORE INTO main.review_logs SELECT * FROM incoming.review_logs;
   DROP TABLE newer_cards;
   DROP TABLE later_schedules;

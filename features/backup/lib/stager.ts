@@ -1,12 +1,11 @@
 import type { z } from 'zod';
 import {
-  cardTable,
   firstSchedule,
   logTable,
   scheduleSchema,
   scheduleTable,
   storedOn,
-  tagTable,
+  writeCards,
   type Card,
   type ReviewLog,
 } from '@/features/cards/lib';
@@ -62,9 +61,7 @@ export function createStager(sql: Sql, services: Services, recordings: string[])
   return {
     async add(records: RawRecord[]) {
       const from = (list: RawRecord['list']) => records.filter((record) => record.list === list);
-      const cards = from('cards').map(readCard);
-      await cardTable.put(sql, cards);
-      await tagTable.add(sql, cards);
+      await writeCards(sql, from('cards').map(readCard));
       await scheduleTable.put(sql, from('schedules').map(readSchedule));
       await logTable.add(sql, from('logs').map(readLog));
     },

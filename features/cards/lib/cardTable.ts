@@ -1,11 +1,12 @@
-import { insertRows, scanRows, type Sql } from '@/lib/database';
+import { firstMatches, insertRows, scanRows, type Sql, type Tier } from '@/lib/database';
 import type { SearchQuery } from '@/lib/searchQuery';
-import { asLines, fromCardRow, toCardRow, toneTerm, type CardRow } from './cardRow';
+import { fromCardRow, toCardRow, type CardRow } from './cardRow';
 import type { Card, Schedule } from './schemas';
 import { hasTag } from './tagTable';
+import { termTiers } from './termTable';
 
-export const put = (sql: Sql, cards: Card[]) =>
-  insertRows(sql, 'INSERT OR REPLACE INTO cards', cards.map(toCardRow));
+export const add = (sql: Sql, cards: Card[]) =>
+  insertRows(sql, 'INSERT INTO cards', cards.map(toCardRow));
 
 export const remove = (sql: Sql, id: string) => sql.run('DELETE FROM cards WHERE id = ?', [id]);
 
@@ -22,14 +23,14 @@ export const scan = (sql: Sql, visit: (cards: Card[]) => Promise<void>) =>
 export const recordingNames = (sql: Sql) =>
   sql.column<string>('SELECT userAudioPath FROM cards WHERE userAudioPath IS NOT NULL');
 
-export type CardWord = Pick<Card, 'id' | 'hanzi' | 'romanTailo' | 'dictEntryId'>;
+export type Word = Pick<Card, 'hanzi' | 'romanTailo' | 'dictEntryId'>;
 
-export const withHanziOrEntry = (sql: Sql, hanzi: string[], entryIds: string[]) =>
-  sql.all<CardWord>(
-    `SELECT id, hanzi, romanTailo, dictEntryId FROM cards
-     WHERE hanzi IN (SELECT value FROM json_each(?))
-        OR dictEntryId IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(hanzi), JSON.stringify(entryIds)],
+export const withHanziOrEntry = (sql: Sql, hanzi: string[], entryIds: string[], exceptId: string) =>
+  sql.all<Word>(
+    `SELECT DISTINCT hanzi, romanTailo, dictEntryId FROM cards
+     WHERE (hanzi IN (SELECT value FROM json_each(?))
+        OR dictEntryId IN (SELECT value FROM json_each(?))) AND id != ?`,
+    [JSON.stringify(hanzi), JSON.stringify(entryIds), exceptId],
   );
 
 export type DeckOrder = 'due' | 'created';
@@ -63,31 +64,21 @@ export async function page(
  */
 export async function search(
   sql: Sql,
-  { text, reading }: SearchQuery,
+  query: SearchQuery,
   matchingEntryIds: string[],
   limit: number,
-): Promise<Card[]> {
-  const keyStarts = reading?.keys.map((key) => `\n${key}`) ?? [];
-  const rows = await sql.all<CardRow>(
-    `SELECT cards.* FROM (
-       SELECT rowid AS position,
-              CASE WHEN instr(searchKeys, ?) THEN 0
-                   WHEN instr(searchKeys, ?) OR instr(searchText, ?) THEN 1
-                   ELSE 2 END AS distance
-       FROM cards INDEXED BY cards_for_search
-       WHERE ${keyStarts.map(() => 'instr(searchKeys, ?) OR ').join('')}
-             instr(searchText, ?) OR dictEntryId IN (SELECT value FROM json_each(?))
-       ORDER BY distance, position LIMIT ?
-     ) JOIN cards ON cards.rowid = position ORDER BY distance, position`,
+) {
+  const tiers: Tier[] = [
+    ...termTiers(query),
+    ['SELECT id FROM cards INDEXED BY cards_by_text WHERE instr(searchText, ?)', query.text],
     [
-      reading?.tones ? asLines([toneTerm(reading.tones)]) : null,
-      reading ? asLines([reading.tailo]) : null,
-      asLines([text]),
-      ...keyStarts,
-      text,
+      'SELECT cards.id FROM json_each(?) CROSS JOIN cards ON dictEntryId = value',
       JSON.stringify(matchingEntryIds),
-      limit,
     ],
+  ];
+  const rows = await sql.all<CardRow>(
+    'SELECT cards.* FROM json_each(?) JOIN cards ON cards.id = value ORDER BY key',
+    [JSON.stringify(await firstMatches(sql, tiers, limit))],
   );
   return rows.map(fromCardRow);
 }

@@ -2,20 +2,22 @@ import type { Database, Sql } from '@/lib/database';
 import type { Services } from '@/lib/device';
 import { toneKey } from '@/lib/romanization';
 import * as cardTable from './cardTable';
+import type { Word } from './cardTable';
 import { firstSchedule, type StoredSchedule } from './schedule';
 import * as scheduleTable from './scheduleTable';
 import type { Card } from './schemas';
 import * as tagTable from './tagTable';
+import * as termTable from './termTable';
 
 export type ScheduledCard = { card: Card; schedule: StoredSchedule };
 export type NewCard = Omit<Card, 'id' | 'createdAt' | 'updatedAt'>;
-type Word = Omit<cardTable.CardWord, 'id'>;
 
-/** A tag that other cards have already keeps the letter case that they gave it. */
-async function writeCards(sql: Sql, cards: Card[]) {
-  const ids = cards.map((card) => card.id);
-  await tagTable.remove(sql, ids);
+async function removeContent(sql: Sql, cardId: string) {
+  for (const table of [tagTable, termTable, cardTable]) await table.remove(sql, cardId);
+}
 
+/** Writes cards with their tags and search terms. A known tag keeps the deck's letter case. */
+export async function writeCards(sql: Sql, cards: Card[]) {
   const spellings = new Map<string, string | undefined>();
   for (const tag of new Set(cards.flatMap((card) => card.tags))) {
     spellings.set(tag, await tagTable.spellingOf(sql, tag));
@@ -25,8 +27,7 @@ async function writeCards(sql: Sql, cards: Card[]) {
     tags: card.tags.map((tag) => spellings.get(tag) ?? tag),
   }));
 
-  await cardTable.put(sql, respelt);
-  await tagTable.add(sql, respelt);
+  for (const table of [cardTable, tagTable, termTable]) await table.add(sql, respelt);
 }
 
 /** Adds all of the cards or none. They are dated a millisecond apart, which keeps their order. */
@@ -44,7 +45,10 @@ export async function addCards(db: Database, services: Services, newCards: NewCa
 }
 
 export const updateCard = (db: Database, card: Card) =>
-  db.transaction((sql) => writeCards(sql, [card]));
+  db.transaction(async (sql) => {
+    await removeContent(sql, card.id);
+    await writeCards(sql, [card]);
+  });
 
 export async function readScheduledCard(sql: Sql, id: string): Promise<ScheduledCard | null> {
   const card = await cardTable.get(sql, id);
@@ -56,9 +60,8 @@ export async function readScheduledCard(sql: Sql, id: string): Promise<Scheduled
 export const deleteCard = (db: Database, id: string) =>
   db.transaction(async (sql) => {
     const deleted = await readScheduledCard(sql, id);
-    await tagTable.remove(sql, [id]);
     await scheduleTable.remove(sql, id);
-    await cardTable.remove(sql, id);
+    await removeContent(sql, id);
     return deleted;
   });
 
@@ -68,18 +71,18 @@ export const putBackCard = (db: Database, { card, schedule }: ScheduledCard) =>
     await scheduleTable.put(sql, [schedule]);
   });
 
-const isSameWord = (a: Word, b: Word) =>
-  (a.dictEntryId !== null && a.dictEntryId === b.dictEntryId) ||
-  (a.hanzi === b.hanzi && toneKey(a.romanTailo) === toneKey(b.romanTailo));
+/** Two words are one if they share any of these. */
+const namesOf = (word: Word) =>
+  [`${word.hanzi} ${toneKey(word.romanTailo)}`, word.dictEntryId ?? []].flat();
 
-/** For each word, the ids of the cards that have its entry, or its Hanzi and reading. */
-export async function cardIdsFor(sql: Sql, words: Word[]): Promise<string[][]> {
-  const candidates = await cardTable.withHanziOrEntry(
+/** For each word, whether a card other than `exceptId` has its entry, or its Hanzi and reading. */
+export async function areInDeck(sql: Sql, words: Word[], exceptId = ''): Promise<boolean[]> {
+  const cards = await cardTable.withHanziOrEntry(
     sql,
     words.map((word) => word.hanzi),
     words.flatMap((word) => word.dictEntryId ?? []),
+    exceptId,
   );
-  return words.map((word) =>
-    candidates.filter((card) => isSameWord(card, word)).map(({ id }) => id),
-  );
+  const known = new Set(cards.flatMap(namesOf));
+  return words.map((word) => namesOf(word).some((name) => known.has(name)));
 }

@@ -12,10 +12,8 @@ export function hasTag(idColumn: string, tag: string | null) {
   return { condition, params: [tagKey(tag)] };
 }
 
-export const remove = (sql: Sql, cardIds: string[]) =>
-  sql.run('DELETE FROM card_tags WHERE cardId IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(cardIds),
-  ]);
+export const remove = (sql: Sql, cardId: string) =>
+  sql.run('DELETE FROM card_tags WHERE cardId = ?', [cardId]);
 
 export const add = (sql: Sql, cards: Card[]) =>
   insertRows(

@@ -1,6 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useDeckQuery } from '@/features/cards';
-import { cardIdsFor } from '@/features/cards/lib';
+import { areInDeck } from '@/features/cards/lib';
 import { useDictionary } from '@/features/dictionary';
 import type { Draft } from '../lib/draft';
 import { entryIdFor } from '../lib/saveDraft';
@@ -12,13 +12,9 @@ export function useWordCheck({ hanzi, romanTailo, link }: Draft, ownId: string |
     ['word', hanzi, romanTailo, link, ownId],
     async (db) => {
       const entryId = await entryIdFor({ hanzi, romanTailo, link }, dictionary);
-      const [twins = []] = await cardIdsFor(db, [
-        { hanzi: hanzi.trim(), romanTailo, dictEntryId: null },
-      ]);
-      return {
-        entry: entryId ? await dictionary.entry(entryId) : null,
-        isDuplicate: twins.some((id) => id !== ownId),
-      };
+      const word = { hanzi: hanzi.trim(), romanTailo, dictEntryId: null };
+      const [isDuplicate = false] = await areInDeck(db, [word], ownId);
+      return { entry: entryId ? await dictionary.entry(entryId) : null, isDuplicate };
     },
     { placeholderData: keepPreviousData },
   );

@@ -1,4 +1,4 @@
-import { addCards, cardIdsFor, type NewCard } from '@/features/cards/lib';
+import { addCards, areInDeck, type NewCard } from '@/features/cards/lib';
 import { coreGloss, coreWords, type CoreWord, type Topic } from '@/features/dictionary/lib';
 import type { Database, Sql } from '@/lib/database';
 import type { Services } from '@/lib/device';
@@ -12,8 +12,8 @@ const asCardWord = ({ id, hanzi, tailo }: CoreWord) => ({
 const inTopic = (topic: Topic) => (word: CoreWord) => word.topic === topic;
 
 async function notInDeck(sql: Sql, words: CoreWord[]): Promise<CoreWord[]> {
-  const cardIds = await cardIdsFor(sql, words.map(asCardWord));
-  return words.filter((_, index) => cardIds[index]?.length === 0);
+  const inDeck = await areInDeck(sql, words.map(asCardWord));
+  return words.filter((_, index) => !inDeck[index]);
 }
 
 export type TopicProgress = { topic: Topic; words: CoreWord[]; missingCount: number };

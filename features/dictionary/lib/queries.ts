@@ -1,13 +1,10 @@
-import type { Sql, SqlValue } from '@/lib/database';
+import { firstMatches, type Sql, type SqlValue, type Tier } from '@/lib/database';
 import type { LanguageTag } from '@/lib/i18n/languages';
 import { toneKey } from '@/lib/romanization';
 import type { SearchQuery } from '@/lib/searchQuery';
 import { fold, hasHanzi } from '@/lib/text';
 import { coreWordsMeaning } from './coreWords';
 import type { DictEntry } from './entry';
-
-/** One way to match: a query for ranks, best first. */
-type Tier = [query: string, ...params: SqlValue[]];
 
 type TermKind = 'tones' | 'readings' | 'keys' | 'meanings' | 'coreMeanings';
 
@@ -22,11 +19,10 @@ const speltAs = (text: string): Tier => [
   text,
 ];
 
-// Keys hold only a to z, and "{" is the character after "z".
+// Keys hold only a to z, so none has a wildcard.
 const keyStartsWith = (key: string): Tier => [
-  `SELECT DISTINCT rank FROM terms WHERE kind = 'keys' AND term BETWEEN ? AND ? ORDER BY rank`,
-  key,
-  `${key}{`,
+  `SELECT DISTINCT rank FROM terms WHERE kind = 'keys' AND term GLOB ? ORDER BY rank`,
+  `${key}*`,
 ];
 
 const textHolds = (table: 'spellings' | 'mandarin', text: string): Tier => [
@@ -77,23 +73,17 @@ async function readEntries(sql: Sql, query: string, params: SqlValue[]): Promise
   return (await sql.column<string>(query, params)).map((json) => JSON.parse(json));
 }
 
-/** Goes down the tiers and stops once it has enough, so a broad query never scans. */
 export async function searchEntries(
   sql: Sql,
   query: SearchQuery,
   lang: LanguageTag,
   limit: number,
 ) {
-  const ranks = new Set<number>();
-  for (const [select, ...params] of tiersFor(query, lang)) {
-    const found = await sql.column<number>(`${select} LIMIT ?`, [...params, limit]);
-    for (const rank of found) ranks.add(rank);
-    if (ranks.size >= limit) break;
-  }
+  const ranks = await firstMatches(sql, tiersFor(query, lang), limit);
   return readEntries(
     sql,
     'SELECT entry FROM json_each(?) AS found JOIN entries ON rank = found.value ORDER BY found.key',
-    [JSON.stringify([...ranks].slice(0, limit))],
+    [JSON.stringify(ranks)],
   );
 }
 

@@ -58,9 +58,12 @@ it('puts the typed tone before a more common word', async () => {
   expect((await search('tshu2')).words.slice(0, 3)).toEqual(['取', '厝', '次']);
 });
 
-it.each(['%', '_', '"', '-', "'; DROP TABLE cards; --"])('finds nothing for %s', async (typed) => {
-  expect(await search(typed, { cards: [WATER] })).toMatchObject({ words: [], cards: [] });
-});
+it.each(['%', '_', 'w*r', 'w?ter', '[a-z]x', '"', '-', "'; DROP TABLE cards; --"])(
+  'finds nothing for %s',
+  async (typed) => {
+    expect(await search(typed, { cards: [WATER] })).toMatchObject({ words: [], cards: [] });
+  },
+);
 
 it.each(['liho', 'li2 h', '好', 'ELL'])("finds the learner's card by %s", async (typed) => {
   expect((await search(typed, { cards: [WATER, HELLO] })).cards).toEqual(['你好']);

@@ -1,8 +1,8 @@
-import { cardIdsFor, cardTable, type Card } from '@/features/cards/lib';
+import { areInDeck, cardTable, type Card } from '@/features/cards/lib';
 import type { DictEntry, Dictionary } from '@/features/dictionary/lib';
 import type { Sql } from '@/lib/database';
 import type { LanguageTag } from '@/lib/i18n/languages';
-import { parseQuery } from '@/lib/searchQuery';
+import { parseQuery, type SearchQuery } from '@/lib/searchQuery';
 
 export const RESULTS_A_PAGE = 30;
 
@@ -10,20 +10,19 @@ export const RESULTS_A_PAGE = 30;
 export type SearchSources = { db: Sql; dictionary: Dictionary | null; lang: LanguageTag };
 export type FoundEntry = { entry: DictEntry; isInDeck: boolean };
 
-export async function searchDictionary(
+async function searchDictionary(
   { db, dictionary, lang }: SearchSources,
-  typed: string,
+  query: SearchQuery,
   limit: number,
 ): Promise<FoundEntry[]> {
-  const query = parseQuery(typed);
-  if (!query || !dictionary) return [];
+  if (!dictionary) return [];
 
   const entries = await dictionary.search(query, lang, limit);
-  const cardIds = await cardIdsFor(
+  const inDeck = await areInDeck(
     db,
     entries.map(({ id, hanzi, tailo }) => ({ dictEntryId: id, hanzi, romanTailo: tailo })),
   );
-  return entries.map((entry, index) => ({ entry, isInDeck: Boolean(cardIds[index]?.length) }));
+  return entries.map((entry, index) => ({ entry, isInDeck: Boolean(inDeck[index]) }));
 }
 
 export async function searchEverything(
@@ -32,8 +31,9 @@ export async function searchEverything(
   limit = RESULTS_A_PAGE,
 ): Promise<{ cards: Card[]; entries: FoundEntry[] }> {
   const query = parseQuery(typed);
-  const entries = await searchDictionary(sources, typed, limit);
+  if (!query) return { cards: [], entries: [] };
+
+  const entries = await searchDictionary(sources, query, limit);
   const entryIds = entries.map(({ entry }) => entry.id);
-  const cards = query ? await cardTable.search(sources.db, query, entryIds, limit) : [];
-  return { cards, entries };
+  return { cards: await cardTable.search(sources.db, query, entryIds, limit), entries };
 }

@@ -31,17 +31,18 @@ const newQueryClient = () =>
 export function AppProviders({ services, children }: Parent & { services: Services }) {
   const [app] = useState(() => launch(services));
   const [queries] = useState(newQueryClient);
-  const { preferences, deck } = useStore(app.progress);
+  const { settings, deck } = useStore(app.progress);
 
   useEffect(() => void app.start(), [app]);
   useEffect(() => {
     if (deck.status !== 'opening') hideSplash();
   }, [deck]);
 
+  if (!settings) return null;
   return (
     <ServicesProvider value={services}>
       <QueryClientProvider client={queries}>
-        <I18nextProvider i18n={app.i18n}>
+        <I18nextProvider i18n={settings.i18n}>
           <Window>
             {deck.status === 'opening' && <Waiting />}
             {deck.status === 'failed' && <FailedScreen onRetry={app.start} />}
@@ -50,7 +51,7 @@ export function AppProviders({ services, children }: Parent & { services: Servic
               <DamagedDeckScreen copy={deck.newestCopy} onRecreate={app.recreate} />
             )}
             {deck.status === 'ready' && (
-              <PreferencesProvider value={preferences}>
+              <PreferencesProvider value={settings.preferences}>
                 <OpenDeck db={deck.db} onDamage={app.recheck}>
                   {children}
                 </OpenDeck>

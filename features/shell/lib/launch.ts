@@ -1,3 +1,4 @@
+import type { i18n } from 'i18next';
 import { createStore } from 'zustand';
 import {
   openDeck,
@@ -11,30 +12,26 @@ import { loadPreferences, type PreferencesStore } from '@/features/preferences/l
 import { bestEffort } from '@/lib/async';
 import type { Services } from '@/lib/device';
 import { createI18n } from '@/lib/i18n';
-import { defaultsForLocales } from '@/lib/i18n/languages';
 
 type Progress = {
-  preferences: PreferencesStore | null;
+  settings: { preferences: PreferencesStore; i18n: i18n } | null;
   deck: OpenedDeck | { status: 'opening' } | { status: 'failed' };
 };
 
 /** Starts the app: its settings, its fonts, then its deck. `progress` says how far it has come. */
 export function launch(services: Services) {
-  const i18n = createI18n(defaultsForLocales(services.system.locales()).nativeLang);
   const progress = createStore<Progress>(() => ({
-    preferences: null,
+    settings: null,
     deck: { status: 'opening' },
   }));
 
   async function loadSettings() {
     const preferences = await loadPreferences(services);
-    const followLanguage = () => {
-      const { nativeLang } = preferences.getState().preferences;
+    const i18n = createI18n(preferences.getState().preferences.nativeLang);
+    preferences.subscribe(({ preferences: { nativeLang } }) => {
       if (i18n.language !== nativeLang) void i18n.changeLanguage(nativeLang);
-    };
-    followLanguage();
-    preferences.subscribe(followLanguage);
-    progress.setState({ preferences });
+    });
+    progress.setState({ settings: { preferences, i18n } });
   }
 
   async function open(job: () => Promise<OpenedDeck>) {
@@ -68,5 +65,5 @@ export function launch(services: Services) {
       return openDeck(services);
     });
 
-  return { i18n, progress, start, recheck, recreate };
+  return { progress, start, recheck, recreate };
 }

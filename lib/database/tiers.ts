@@ -1,0 +1,16 @@
+import type { Sql } from './database';
+import type { SqlValue } from './driver';
+
+/** One way for a search to match: a query for one column, its best rows first. */
+export type Tier = [query: string, ...params: SqlValue[]];
+
+/** Goes down the tiers and stops once it has enough, so that a broad search never scans. */
+export async function firstMatches(sql: Sql, tiers: Tier[], limit: number): Promise<SqlValue[]> {
+  const matches = new Set<SqlValue>();
+  for (const [query, ...params] of tiers) {
+    for (const match of await sql.column<SqlValue>(`${query} LIMIT ?`, [...params, limit]))
+      matches.add(match);
+    if (matches.size >= limit) break;
+  }
+  return [...matches].slice(0, limit);
+}
