@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, Text } from 'react-native';
+import { Platform, Pressable, StyleSheet, Text } from 'react-native';
 import { AI_FAILURES, type AiFailure } from '@/features/ai/lib';
 import { checkAndCopyDaily } from '@/features/backup/lib';
 import { DECK_KEY, useDatabase } from '@/features/cards';
@@ -14,13 +14,18 @@ import type { TravellingClock } from './travellingClock';
 
 /** A tab at the screen's edge that opens the controls of the stand-ins. */
 export function DevPanel({ fakeAi, clock }: { fakeAi: FakeAi; clock: TravellingClock }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const db = useDatabase();
   const services = useServices();
   const preferences = usePreferencesStore();
   const queries = useQueryClient();
   const [isOpen, setOpen] = useState(false);
   const [failure, setFailure] = useState<AiFailure | null>(null);
+
+  // A browser chooses its fonts by the page's language.
+  useEffect(() => {
+    if (Platform.OS === 'web') document.documentElement.lang = i18n.language;
+  }, [i18n.language]);
 
   function addSamples() {
     const cards = coreWordCards((topic) => t(`topics.${topic}`)).slice(125, 205);

@@ -66,7 +66,7 @@ async function study({ t, lang, page, pause, see, shoot, tap }: Visitor) {
   await answer('again', 'review-back');
   await see(t('summary.missed'));
   await shoot('summary');
-  await tap(t('retest.start', { value: 1 }));
+  await page.getByRole('button', { name: t('retest.title') }).click();
   await answer('good');
   await shoot('retest-end');
   await tap(t('common.done'));

@@ -12,7 +12,14 @@ export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, spellCheck
 
 type InputProps = TextInputProps & { label: string };
 
+/** A placeholder runs the way that the interface does. Typed text runs its own way. */
+function useFlow(value: string | undefined) {
+  const direction = useDirection();
+  return { writingDirection: direction === 'rtl' && !value ? 'rtl' : 'auto' } as const;
+}
+
 export function Input({ label, style, multiline, ...rest }: InputProps) {
+  const flow = useFlow(rest.value);
   const scheme = useScheme();
   const colours = {
     color: scheme.text,
@@ -24,7 +31,7 @@ export function Input({ label, style, multiline, ...rest }: InputProps) {
       aria-label={label}
       multiline={multiline}
       placeholderTextColor={scheme.quiet}
-      style={[styles.box, styles.input, multiline && styles.multiline, colours, style]}
+      style={[styles.box, styles.input, multiline && styles.multiline, colours, flow, style]}
       {...rest}
     />
   );
@@ -48,6 +55,7 @@ type QueryProps = InputProps & { value: string; onChangeText(text: string): void
 
 export function QueryBox({ label, ...input }: QueryProps) {
   const { t } = useTranslation();
+  const flow = useFlow(input.value);
   const scheme = useScheme();
   const colours = { backgroundColor: scheme.pane, borderColor: scheme.fieldEdge };
   return (
@@ -58,7 +66,7 @@ export function QueryBox({ label, ...input }: QueryProps) {
         placeholder={label}
         placeholderTextColor={scheme.quiet}
         returnKeyType="search"
-        style={[styles.input, styles.query, { color: scheme.text }]}
+        style={[styles.input, styles.query, flow, { color: scheme.text }]}
         {...VERBATIM}
         {...input}
       />

@@ -20,19 +20,6 @@ export function TodayPane({ today, now, onReview, onRetest }: Props) {
         <Figure label={t('home.due')} value={formats.number(dueCount)} />
         <Figure label={t('states.new')} value={formats.number(newCount)} ink="good" />
       </Line>
-      {dueTags.length > 0 && (
-        <Line gap="tight" wrap style={{ rowGap: 0 }}>
-          {dueTags.map(({ tag, count }) => (
-            <Pill
-              key={tag}
-              label={tag}
-              detail={formats.number(count)}
-              aria-label={t('home.reviewTag', { tag, value: count })}
-              onPress={() => onReview(tag)}
-            />
-          ))}
-        </Line>
-      )}
       {dueCount === 0 && nextDueAt !== null && (
         <Copy ink="quiet">{t('home.nextReview', { when: formats.upcoming(nextDueAt, now) })}</Copy>
       )}
@@ -52,6 +39,19 @@ export function TodayPane({ today, now, onReview, onRetest }: Props) {
           label={t('retest.start', { value: retestCount })}
           onPress={onRetest}
         />
+      )}
+      {dueTags.length > 0 && (
+        <Line gap="tight" wrap style={{ rowGap: 0 }}>
+          {dueTags.map(({ tag, count }) => (
+            <Pill
+              key={tag}
+              label={tag}
+              detail={formats.number(count)}
+              aria-label={t('home.reviewTag', { tag, value: count })}
+              onPress={() => onReview(tag)}
+            />
+          ))}
+        </Line>
       )}
     </Pane>
   );

@@ -40,8 +40,6 @@ export const EntryResult = memo(function EntryResult({
       <Line gap="tight">
         <Tap aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={styles.summary}>
           <WordLine hanzi={entry.hanzi} tailo={entry.tailo}>
-            {entry.register && <Stamp label={t(`search.${entry.register}`)} />}
-            {isInDeck && <Stamp label={t('search.inDeck')} ink="easy" />}
             <Glyph name={isOpen ? 'chevron-up' : 'chevron-down'} size={16} ink="quiet" />
           </WordLine>
         </Tap>
@@ -56,6 +54,8 @@ export const EntryResult = memo(function EntryResult({
       <Pressable onPress={() => setOpen(!isOpen)} style={styles.gloss}>
         <GlossText gloss={gloss} size={15} />
         <GlossLanguage gloss={gloss} />
+        {entry.register && <Stamp label={t(`search.${entry.register}`)} />}
+        {isInDeck && <Stamp label={t('search.inDeck')} ink="easy" />}
       </Pressable>
       {isOpen && <Definition entry={entry} />}
     </Pane>
