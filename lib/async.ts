@@ -7,3 +7,15 @@ export async function bestEffort(job: () => unknown): Promise<void> {
 
 /** Lets the screen draw and answer touches in the middle of a long job. */
 export const breathe = () => new Promise<void>((resolve) => setTimeout(resolve, 0));
+
+export type JobQueue = <Result>(job: () => Promise<Result>) => Promise<Result>;
+
+/** Gives a function that runs each job once the one before has ended, however it ended. */
+export function createJobQueue(): JobQueue {
+  let lastJob: Promise<unknown> = Promise.resolve();
+  return (job) => {
+    const result = lastJob.then(job);
+    lastJob = result.catch(() => {});
+    return result;
+  };
+}

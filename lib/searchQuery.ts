@@ -1,5 +1,5 @@
 import { fullKeys, hasTone, tailoKey, toneKey, typedKey } from './romanization';
-import { fold } from './text';
+import { foldWord } from './text';
 
 /** What was typed, in the forms that the deck and the dictionary are indexed by. */
 export type SearchQuery = {
@@ -15,7 +15,7 @@ const NON_LATIN_LETTER = /(?!\p{Script=Latin})\p{L}/u;
 /** Gives null when there is nothing to look for: only spaces and punctuation. */
 export function parseQuery(input: string): SearchQuery | null {
   const typed = input.slice(0, MAX_QUERY_LENGTH);
-  const text = fold(typed);
+  const text = foldWord(typed);
   if (!/[^\p{P}\p{C}\s]/u.test(text)) return null;
   if (NON_LATIN_LETTER.test(text) || !typedKey(typed)) return { text, reading: null };
 

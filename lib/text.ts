@@ -15,6 +15,7 @@ const PLAIN_LETTERS: Record<string, string> = {
   ς: 'σ',
   ي: 'ی',
   ك: 'ک',
+  臺: '台',
   '’': "'",
 };
 
@@ -24,7 +25,7 @@ export function fold(text: string): string {
     .normalize('NFKD')
     .toLowerCase()
     .replace(OPTIONAL_MARKS, '')
-    .replace(/[đłıßœςيك’]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .replace(/[đłıßœςيك臺’]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .replace(/\s+/g, ' ')
     .trim()
     .normalize('NFC');
@@ -38,4 +39,14 @@ export function glossPieces(gloss: string): string[] {
     .map((piece) => piece.trim())
     .flatMap((piece) => [piece, piece.replace(/^to /, '')]);
   return [...new Set(pieces)].filter(Boolean);
+}
+
+/** A folded word or query, without the punctuation around it: "多謝。" is 多謝. */
+export const foldWord = (text: string) => fold(text).replace(/^[\p{P} ]+|[\p{P} ]+$/gu, '');
+
+/** Cuts text to a width in Latin letters, of which a Hanzi under its reading takes three. */
+export function shortened(text: string, width: number): string {
+  const limit = hasHanzi(text) ? width / 3 : width;
+  const characters = Array.from(text);
+  return characters.length <= limit ? text : `${characters.slice(0, limit).join('')}…`;
 }

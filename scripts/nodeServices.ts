@@ -30,7 +30,7 @@ function databaseFolderAt(directory: string): DatabaseFolder {
     remove,
     rename: (from, to) => fs.renameSync(pathOf(from), pathOf(to)),
     async connect(name) {
-      const db = new Sqlite(pathOf(name), { timeout: 0 });
+      const db = new Sqlite(pathOf(name));
       // As on the phone, where foreign keys are off until the app turns them on.
       db.pragma('foreign_keys = OFF');
       return {

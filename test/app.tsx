@@ -13,7 +13,7 @@ export async function wait(ms = 300) {
   for (let turn = 0; turn < 4; turn++) await act(() => jest.advanceTimersByTimeAsync(1));
 }
 
-export async function startApp(phone, wrap = (app) => app) {
+async function startApp(phone, wrap = (app) => app) {
   phone.services.clock.now = () => new Date();
   renderRouter('./app', {
     wrapper: ({ children }) =>

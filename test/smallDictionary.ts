@@ -30,6 +30,11 @@ const UNRECORDED = [
   word('t5', '次', 'tshù'),
   word('t6', '取', 'tshú'),
   word('t7', '水', 'suí', { register: 'literary' }),
+  word('t9', '後日', 'āu--ji̍t'),
+  word('t10', '後日', 'āu-ji̍t'),
+  word('t11', '臺鐵', 'Tâi-thih'),
+  word('t13', '戍', 'sù', { otherSpellings: ['庶'] }),
+  word('t14', '庶', 'sù'),
   word('t8', '水', 'Tsuí', { kind: 'appendix', senses: ['百家姓'] }),
 ];
 const ENGLISH = new Map([['t1', 'history']]);

@@ -1,3 +1,4 @@
+import { createJobQueue, type JobQueue } from '../async';
 import type { DatabaseFolder, SqlDriver, SqlValue } from './driver';
 
 /** Runs statements, either on a database or inside one of its transactions. */
@@ -20,10 +21,9 @@ export type Database = Sql & {
   close(): Promise<void>;
 };
 
-type Scheduler = <Result>(job: () => Promise<Result>) => Promise<Result>;
-
 // Android gives SQLite no folder for temporary files, hence temp_store.
 const PRAGMAS = `
+  PRAGMA busy_timeout = 5000;
   PRAGMA cache_size = -16000;
   PRAGMA foreign_keys = ON;
   PRAGMA synchronous = FULL;
@@ -34,7 +34,7 @@ export function isDamage(error: unknown): boolean {
   return /disk image is malformed|malformed database schema|is not a database/.test(String(error));
 }
 
-function sqlOver(driver: SqlDriver, schedule: Scheduler): Sql {
+function sqlOver(driver: SqlDriver, schedule: JobQueue): Sql {
   const all = <Row>(query: string, params: SqlValue[] = []) =>
     schedule(() => driver.all<Row>(query, params));
   const column = async <Value>(query: string, params?: SqlValue[]) =>
@@ -62,14 +62,12 @@ export async function openDatabase(folder: DatabaseFolder, name: string): Promis
   const listeners = { commit: new Set<() => void>(), damage: new Set<() => void>() };
   const emit = (event: DatabaseEvent) => listeners[event].forEach((listener) => listener());
 
-  let lastJob: Promise<unknown> = Promise.resolve();
-  const enqueue: Scheduler = (job) => {
-    const result = lastJob.then(job);
-    lastJob = result.catch((error) => {
+  const queue = createJobQueue();
+  const enqueue: JobQueue = (job) =>
+    queue(job).catch((error) => {
       if (isDamage(error)) emit('damage');
+      throw error;
     });
-    return result;
-  };
 
   async function transact<Result>(work: (sql: Sql) => Promise<Result>) {
     await driver.exec('BEGIN IMMEDIATE');

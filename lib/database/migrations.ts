@@ -50,8 +50,10 @@ export const MIGRATIONS: readonly string[] = [
      dueAt TEXT NOT NULL,
      reps INTEGER NOT NULL,
      lapses INTEGER NOT NULL,
-     failedOn TEXT
+     failedOn TEXT,
+     dueDay TEXT
    ) STRICT;
+   CREATE INDEX schedules_in_list ON schedules (state = 'new', dueAt, cardId);
    CREATE INDEX schedules_by_due ON schedules (dueAt, cardId, state, intervalDays);
    CREATE INDEX schedules_by_state ON schedules (state, cardId);
    CREATE INDEX schedules_failed ON schedules (failedOn) WHERE failedOn IS NOT NULL;

@@ -1,8 +1,11 @@
-import 'intl-pluralrules';
 import { createInstance, type BackendModule, type i18n } from 'i18next';
 import type { LanguageTag } from './languages';
 import type english from './locales/en.json';
 import { INTERFACE_TEXT } from './interfaceText';
+
+import { PluralRules } from './pluralRules';
+
+if (!('PluralRules' in Intl)) Object.assign(Intl, { PluralRules });
 
 declare module 'i18next' {
   interface CustomTypeOptions {

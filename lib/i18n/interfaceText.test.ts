@@ -3,6 +3,8 @@ import { formatsFor } from './formats';
 import { INTERFACE_TEXT } from './interfaceText';
 import { LANGUAGE_TAGS } from './languages';
 
+import { PluralRules } from './pluralRules';
+
 const flatten = (tree, prefix = '') =>
   Object.entries(tree).flatMap(([key, value]) =>
     typeof value === 'string' ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
@@ -40,6 +42,12 @@ describe.each(LANGUAGE_TAGS)('%s', (tag) => {
     expect(filledKeys(flatten(INTERFACE_TEXT[tag]()))).toEqual(filledKeys(englishFor(tag)));
   });
 
+  it('gets the same plural forms on the phone as from the full Intl', () => {
+    const formsBy = (rules) => Array.from({ length: 1200 }, (_, count) => rules.select(count));
+
+    expect(formsBy(new PluralRules(tag))).toEqual(formsBy(new Intl.PluralRules(tag)));
+  });
+
   it('has every placeholder', () => {
     expect(placeholders(flatten(INTERFACE_TEXT[tag]()))).toEqual(placeholders(englishFor(tag)));
   });
@@ -55,4 +63,12 @@ it('writes numbers as the language does', () => {
 
 it('writes dates as the language does', () => {
   expect(formatsFor('ja', createI18n('ja').t).day('2027-03-01T04:00:00Z')).toBe('3月1日');
+});
+
+it("picks a plural form with the phone's rules", () => {
+  const rules = jest.spyOn(Intl, 'PluralRules').mockImplementation((tag) => new PluralRules(tag));
+
+  expect(createI18n('ru').t('deck.cards', { count: 22 })).toBe('22 карточки');
+
+  rules.mockRestore();
 });

@@ -19,6 +19,7 @@ const PAIRS = [
   ['Ooh', 'O͘h'],
   ['TSHÙ', 'CHHÙ'],
   ['SIANN', 'SIAⁿ'],
+  ['TĀU-ÔO', 'TĀU-Ô͘'],
   ['Tsia̍h-pá--buē?', 'Chia̍h-pá--bōe?'],
 ];
 
@@ -46,12 +47,22 @@ it.each([
   expect(toTailo(typed)).toBe(tailo);
 });
 
-it.each(['check', 'Google', 'iOS', 'café', 'A4', 'mp3', 'H2O', '2027', '臺灣，\n  --', 'a·b'])(
-  'leaves %j alone',
-  (text) => {
-    expect([toPoj(text), toTailo(text)]).toEqual([text, text]);
-  },
-);
+it.each([
+  'check',
+  'Google',
+  'iOS',
+  'café',
+  'A4',
+  'mp3',
+  'H2O',
+  'https://moe.edu.tw/sing',
+  'chen@chat.com',
+  '2027',
+  '臺灣，\n  --',
+  'a·b',
+])('leaves %j alone', (text) => {
+  expect([toPoj(text), toTailo(text)]).toEqual([text, text]);
+});
 
 it('converts syllables that stand among Hanzi', () => {
   expect(toPoj('我tsia̍h飯')).toBe('我chia̍h飯');

@@ -17,11 +17,11 @@ export function tailoKey(text: string): string {
   return typedKey(toTailo(narrow(text)));
 }
 
-/** The same for every spelling of one reading, and different if a tone differs. */
+/** The same for every spelling of one reading, and different if a tone differs: āu-ji̍t, āu--ji̍t. */
 export function toneKey(text: string): string {
   return toTailo(narrow(text))
     .toLowerCase()
-    .replace(/[^\p{L}\p{M}]/gu, '');
+    .replace(/(--)|[^\p{L}\p{M}]/gu, '$1');
 }
 
 export function hasTone(text: string): boolean {

@@ -2,12 +2,14 @@ import { cardContentSchema } from '@/features/cards/lib';
 import { coreGloss, coreWords, type Clip, type DictRecord } from '@/features/dictionary/lib';
 import { toSimplified } from '@/lib/mandarin';
 import { searchKeys, tailoKey, toneKey, toPoj } from '@/lib/romanization';
-import { fold, glossPieces } from '@/lib/text';
+import { fold, foldWord, glossPieces } from '@/lib/text';
 import { englishGloss, ministryGloss } from './glosses';
 import type { Word } from './ministry';
 
 const unique = (terms: string[]) => [...new Set(terms)].filter(Boolean);
 const inBothScripts = (text: string) => [text, toSimplified(text)];
+
+const withoutNeutralTone = (reading: string) => reading.replaceAll('--', '-');
 
 export function toRecord(word: Word, written: Map<string, string>, clip?: Clip): DictRecord {
   const { id, hanzi, tailo, otherReadings, register, senses } = word;
@@ -32,9 +34,10 @@ export function toRecord(word: Word, written: Map<string, string>, clip?: Clip):
     register,
     otherReadings,
     senses,
+    isAppendix: word.kind === 'appendix',
     search: {
-      spellings: unique([hanzi, ...word.otherSpellings].flatMap(inBothScripts).map(fold)),
-      tones: unique(readings.map(toneKey)),
+      spellings: unique([hanzi, ...word.otherSpellings].flatMap(inBothScripts).map(foldWord)),
+      tones: unique([...readings, ...readings.map(withoutNeutralTone)].map(toneKey)),
       readings: unique(readings.map(tailoKey)),
       keys: unique(readings.flatMap(searchKeys)),
       meanings: unique([...mandarin, english].flatMap(glossPieces)),

@@ -34,7 +34,11 @@ export function Dialog({ title, body, actions = [], onDismiss, dismissLabel, chi
   const scheme = useScheme();
   return (
     <Overlay onBack={() => onDismiss?.()}>
-      <ScrollView style={{ backgroundColor: scheme.scrim }} contentContainerStyle={styles.centre}>
+      <ScrollView
+        style={{ backgroundColor: scheme.scrim }}
+        contentContainerStyle={styles.centre}
+        keyboardShouldPersistTaps="handled"
+      >
         <Column style={[styles.dialog, { backgroundColor: scheme.raised }]}>
           <Copy kind="heading" role="heading">
             {title}

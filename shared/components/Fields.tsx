@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useDirection } from '@/lib/i18n';
 import { corner, lettering, space, useScheme } from '@/theme';
 import { RoundButton } from './ActionButton';
 import { Copy } from './Copy';

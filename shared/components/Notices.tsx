@@ -48,7 +48,9 @@ export function Waiting({ label }: { label?: string }) {
   const { t } = useTranslation();
   return (
     <Column style={styles.notice}>
-      <ActivityIndicator color={useScheme().link} aria-label={t('common.loading')} />
+      <View accessible aria-label={t('common.loading')}>
+        <ActivityIndicator color={useScheme().link} />
+      </View>
       {label !== undefined && (
         <Copy ink="quiet" centred>
           {label}

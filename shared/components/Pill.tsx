@@ -49,7 +49,7 @@ export function Stamp({ label, ink = 'quiet' }: { label: string; ink?: Ink }) {
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', paddingVertical: 3, maxWidth: '100%' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -6,7 +6,7 @@ export { Dialog, Overlay } from './Dialog';
 export { Field, Input, QueryBox, VERBATIM } from './Fields';
 export { Figure, Meter, Tally } from './Figures';
 export { Frost } from './Frost';
-export { Glyph, type GlyphName } from './Glyph';
+export { Glyph } from './Glyph';
 export { Lantern } from './Lantern';
 export { Column, Hairline, Line, Pane } from './Layout';
 export { Caption, Menu, MenuItem, MenuLink, MenuOption } from './Menu';

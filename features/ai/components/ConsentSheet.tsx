@@ -42,6 +42,7 @@ function Ground({ style }: BottomSheetBackgroundProps) {
 export function ConsentSheet({ task, answer }: ConsentQuestion) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { feature } = task.request;
   const decline = () => answer(false);
   usePreventRemove(true, decline);
   useAnnouncement(t('ai.notice.title'));
@@ -71,7 +72,7 @@ export function ConsentSheet({ task, answer }: ConsentQuestion) {
         <Copy>{t('ai.notice.terms')}</Copy>
         <Copy>{t('ai.notice.age')}</Copy>
         <Copy kind="note" ink="quiet">
-          {t('ai.notice.once')}
+          {`${t(`ai.${feature}.title`)} · ${t(`ai.${feature}.about`)}\n${t('ai.notice.once')}`}
         </Copy>
         <ActionButton emphasis="main" label={t('ai.notice.accept')} onPress={() => answer(true)} />
         <ActionButton label={t('ai.notice.decline')} onPress={decline} />

@@ -1,21 +1,27 @@
+import { bestEffort } from '@/lib/async';
 import type { Database } from '@/lib/database';
 import type { Services } from '@/lib/device';
-import { DECK, UNFINISHED_COPY } from './names';
+import { oneCopyAtATime } from './keptCopies';
+import { DECK } from './names';
 import { removeLeftovers } from './upkeep';
 
-/** Empties every table, and removes every copy, recording and temporary file. */
-export async function eraseStorage(db: Database, services: Services) {
-  const { databases, databaseCache, files } = services;
+// SQLite overwrites what is deleted, but its write-ahead log holds the old rows until it is emptied.
+const EMPTY_THE_LOG = 'PRAGMA wal_checkpoint(TRUNCATE)';
 
-  await db.transaction(async (sql) => {
-    const tables = await sql.column<string>(`SELECT name FROM sqlite_schema WHERE type = 'table'`);
-    for (const table of tables) await sql.exec(`DELETE FROM ${table}`);
+/** Removes every copy, recording and temporary file, which makes room, then empties every table. */
+export const eraseStorage = (db: Database, services: Services) =>
+  oneCopyAtATime(async () => {
+    const { databases, files } = services;
+    for (const name of databases.list()) if (!name.startsWith(DECK)) databases.remove(name);
+    for (const name of files.recordings.list()) files.recordings.remove(name);
+    removeLeftovers(services);
+
+    await db.transaction(async (sql) => {
+      const tables = await sql.column<string>(
+        `SELECT name FROM sqlite_schema WHERE type = 'table'`,
+      );
+      for (const table of tables) await sql.exec(`DELETE FROM ${table}`);
+    });
+    await bestEffort(() => db.exec('VACUUM'));
+    await db.exec(EMPTY_THE_LOG);
   });
-  // Deleted rows linger in the write-ahead log until it is emptied.
-  await db.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);');
-
-  for (const name of databases.list()) if (!name.startsWith(DECK)) databases.remove(name);
-  for (const name of files.recordings.list()) files.recordings.remove(name);
-  databaseCache.remove(UNFINISHED_COPY);
-  removeLeftovers(services);
-}

@@ -70,6 +70,14 @@ describe('Merge', () => {
     expect([await wholeDeck(phone), phone.services.files.recordings.list()]).toEqual(before);
   });
 
+  it("takes a studied schedule over a new one, whatever a deleted card's logs say", async () => {
+    const phone = await phoneWith(backupWith({ logs: REVIEWED.logs, schedules: [] }));
+
+    await importInto(phone, backupWith());
+
+    expect(await phone.schedules()).toMatchObject([{ state: 'review' }]);
+  });
+
   it('brings no settings into a deck that has cards', async () => {
     expect((await importInto(await newPhone([WATER]), backupWith())).settings).toEqual({});
   });

@@ -52,13 +52,14 @@ export async function replaceDeck(sql: Sql): Promise<ImportCounts> {
 }
 
 // A schedule's progress is its last review, then its count of reviews for a file with no logs.
+// A card that was deleted and came back as new has made none, whatever its old logs say.
 const progressIn = (deck: 'main' | 'incoming') => `
   CREATE TEMP TABLE ${deck}_progress (cardId TEXT PRIMARY KEY, reviewedAt TEXT, reps INTEGER);
   INSERT INTO ${deck}_progress SELECT cardId, '', reps FROM ${deck}.schedules;
   UPDATE ${deck}_progress AS progress SET reviewedAt = last.reviewedAt
     FROM (SELECT cardId, max(reviewedAt) AS reviewedAt FROM ${deck}.review_logs NOT INDEXED
           WHERE NOT drill GROUP BY cardId) AS last
-    WHERE last.cardId = progress.cardId;`;
+    WHERE last.cardId = progress.cardId AND progress.reps > 0;`;
 
 const CHOOSE = `
   CREATE TEMP TABLE newer_cards AS

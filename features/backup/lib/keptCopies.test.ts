@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { deleteCard } from '@/features/cards/lib';
 import { backupWith, importInto, wholeDeck } from '@/test/backups';
 import { HOUSE, newPhone, WATER } from '@/test/phone';
@@ -13,6 +14,15 @@ async function openOn(phone, ...daysOfMarch: number[]) {
     phone.setTime(`2027-03-${day} 09:00`);
     await checkAndCopyDaily(phone.services);
   }
+}
+
+/** As on a phone, where the app goes on while SQLite writes a copy. */
+function makeCopiesSlow({ services: { databases } }) {
+  const { connect } = databases;
+  databases.connect = async (name) => {
+    const driver = await connect(name);
+    return { ...driver, run: (...args) => driver.run(...args).then(() => sleep(300)) };
+  };
 }
 
 async function deleteFirstCard(phone) {
@@ -39,6 +49,8 @@ it('keeps no copy of an empty deck', async () => {
 
 it('keeps a whole copy of each kind when an import starts during the daily one', async () => {
   const phone = await newPhone([WATER]);
+
+  makeCopiesSlow(phone);
 
   await Promise.all([openOn(phone, 10), openOn(phone, 10), importInto(phone, backupWith())]);
 
@@ -129,4 +141,16 @@ it('leaves no copy, recording, temporary file or readable text after an erase', 
       .list()
       .filter((name) => fs.readFileSync(databases.pathOf(name)).includes('my secret')),
   ).toEqual([]);
+});
+
+it('leaves no copy when the daily one was under way at the erase', async () => {
+  const phone = await newPhone([WATER]);
+  makeCopiesSlow(phone);
+
+  await Promise.all([
+    openOn(phone, 10),
+    sleep(50).then(() => eraseStorage(phone.db, phone.services)),
+  ]);
+
+  expect(phone.services.databases.list().filter((name) => !name.startsWith('deck.db'))).toEqual([]);
 });

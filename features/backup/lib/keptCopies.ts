@@ -1,4 +1,4 @@
-import { bestEffort } from '@/lib/async';
+import { bestEffort, createJobQueue } from '@/lib/async';
 import { localDay } from '@/lib/calendar';
 import { removeDatabase, type DatabaseFolder, type Sql } from '@/lib/database';
 import type { Services } from '@/lib/device';
@@ -11,6 +11,9 @@ const COPY_NAME = /^copy-(\d+)-(daily|import|restore|migration)-(\d+)\.db$/;
 type CopyReason = 'daily' | 'import' | 'restore' | 'migration';
 /** `serial` orders copies even where the clock has been set back. */
 export type KeptCopy = { name: string; serial: number; reason: CopyReason; madeAt: Date };
+
+/** The daily copy runs in the background. An import, a restore or an erase waits for it here. */
+export const oneCopyAtATime = createJobQueue();
 
 /** The newest first. */
 export function keptCopies(databases: DatabaseFolder): KeptCopy[] {
@@ -64,7 +67,7 @@ export async function withKeptCopy<Result>(
   reason: Exclude<CopyReason, 'daily'>,
   change: () => Promise<Result>,
 ): Promise<Result> {
-  const name = await keepCopy(db, services, reason);
+  const name = await oneCopyAtATime(() => keepCopy(db, services, reason));
   try {
     const result = await change();
     await bestEffort(() => removeOldCopies(services.databases));

@@ -82,3 +82,18 @@ it('keeps the cards and a copy through a migration', async () => {
   expect(await cardTable.count(db)).toBe(2);
   expect(keptCopies(services.databases)[0].reason).toBe('migration');
 });
+
+it('passes over a copy that is damaged too', async () => {
+  const phone = await newPhone([WATER]);
+  const { databases } = phone.services;
+  await checkAndCopyDaily(phone.services);
+  await phone.add(numberedCards(500));
+  phone.setTime('2027-03-02 09:00');
+  await checkAndCopyDaily(phone.services);
+  await phone.db.close();
+  const newest = databases.pathOf(keptCopies(databases)[0].name);
+  fs.writeFileSync(newest, fs.readFileSync(newest).fill(0, fs.statSync(newest).size - 8192));
+  fs.writeFileSync(databases.pathOf('deck.db'), GARBAGE);
+
+  expect(await openDeck(phone.services)).toMatchObject({ newestCopy: { cardCount: 1 } });
+});

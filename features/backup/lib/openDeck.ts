@@ -30,6 +30,13 @@ export async function isSound(sql: Sql): Promise<boolean> {
   return verdict === 'ok';
 }
 
+async function newestSoundCopy(services: Services): Promise<ReadableCopy | null> {
+  for (const copy of await readableCopies(services)) {
+    if (await withDatabase(services.databases, copy.name, isSound).catch(() => false)) return copy;
+  }
+  return null;
+}
+
 async function prepare(
   db: Database,
   services: Services,
@@ -66,7 +73,7 @@ export async function openDeck(services: Services, options: OpenOptions = {}): P
   }
 
   renameDatabase(services.databases, DECK, `${SET_ASIDE_PREFIX}${services.system.newId()}.db`);
-  return { status: 'damaged', newestCopy: (await readableCopies(services))[0] ?? null };
+  return { status: 'damaged', newestCopy: await newestSoundCopy(services) };
 }
 
 /** After damage, makes the deck afresh: from a kept copy, or empty. */

@@ -30,6 +30,10 @@ it.each([
     'a time with an offset',
     backupWith({ schedules: [{ ...SCHEDULE, dueAt: '2027-02-04T00:00:00+08:00' }] }),
   ],
+  [
+    'a time with a space and a short offset',
+    backupWith({ schedules: [{ ...SCHEDULE, dueAt: '2027-02-04 00:00:00+0800' }] }),
+  ],
   ['a tag twice', backupWith({ cards: [{ ...CARD, tags: [' drink', 'DRINK', ''] }] })],
 ])('reads a backup with %s like a clean one', async (_what, content) => {
   expect(await wholeDeck(await imported(content))).toEqual(

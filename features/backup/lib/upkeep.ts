@@ -1,31 +1,33 @@
 import { cardTable } from '@/features/cards/lib';
 import { isDamage, removeDatabase, withDatabase, type Sql } from '@/lib/database';
 import type { Services } from '@/lib/device';
-import { hasTodaysCopy, keepDailyCopy, keptCopies } from './keptCopies';
-import { DECK, INCOMING_DECK, SET_ASIDE_PREFIX } from './names';
+import { hasTodaysCopy, keepDailyCopy, keptCopies, oneCopyAtATime } from './keptCopies';
+import { DECK, INCOMING_DECK, SET_ASIDE_PREFIX, UNFINISHED_COPY } from './names';
 import { isSound } from './openDeck';
 
 /**
  * Once on each day of use, checks the deck and keeps a copy of it. It reads through a connection
  * of its own, so that a review never waits for it. If the disk is full, the next call tries again.
  */
-export async function checkAndCopyDaily(services: Services): Promise<{ isDamaged: boolean }> {
-  try {
-    if (hasTodaysCopy(services)) return { isDamaged: false };
-    return await withDatabase(services.databases, DECK, async (reader) => {
-      const isDamaged = !(await isSound(reader));
-      if (!isDamaged) await keepDailyCopy(reader, services);
-      return { isDamaged };
-    });
-  } catch (error) {
-    return { isDamaged: isDamage(error) };
-  }
-}
+export const checkAndCopyDaily = (services: Services) =>
+  oneCopyAtATime(async () => {
+    try {
+      if (hasTodaysCopy(services)) return { isDamaged: false };
+      return await withDatabase(services.databases, DECK, async (reader) => {
+        const isDamaged = !(await isSound(reader));
+        if (!isDamaged) await keepDailyCopy(reader, services);
+        return { isDamaged };
+      });
+    } catch (error) {
+      return { isDamaged: isDamage(error) };
+    }
+  });
 
 /** Removes what an export, an import or a recording left behind when the app last closed. */
 export function removeLeftovers({ files, databaseCache }: Services) {
   files.clearTemporary();
   removeDatabase(databaseCache, INCOMING_DECK);
+  removeDatabase(databaseCache, UNFINISHED_COPY);
 }
 
 /**

@@ -36,14 +36,14 @@ export const withHanziOrEntry = (sql: Sql, hanzi: string[], entryIds: string[], 
 export type DeckOrder = 'due' | 'created';
 export type ListedCard = Pick<Schedule, 'state' | 'dueAt'> & { card: Card };
 
-/** The soonest due first, or the newest first. */
+/** The soonest due first and new cards last, or the newest first. */
 export async function page(
   sql: Sql,
   options: { order: DeckOrder; tag: string | null; offset: number; limit: number },
 ): Promise<ListedCard[]> {
   const [table, id, order] =
     options.order === 'due'
-      ? ['schedules', 'cardId', 'dueAt, cardId']
+      ? ['schedules', 'cardId', `state = 'new', dueAt, cardId`]
       : ['cards', 'id', 'createdAt DESC, id DESC'];
   const tagged = hasTag(id, options.tag);
 

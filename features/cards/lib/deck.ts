@@ -13,7 +13,9 @@ export type ScheduledCard = { card: Card; schedule: StoredSchedule };
 export type NewCard = Omit<Card, 'id' | 'createdAt' | 'updatedAt'>;
 
 async function removeContent(sql: Sql, cardId: string) {
-  for (const table of [tagTable, termTable, cardTable]) await table.remove(sql, cardId);
+  await tagTable.remove(sql, cardId);
+  await termTable.remove(sql, cardId);
+  await cardTable.remove(sql, cardId);
 }
 
 /** Writes cards with their tags and search terms. A known tag keeps the deck's letter case. */
@@ -27,7 +29,9 @@ export async function writeCards(sql: Sql, cards: Card[]) {
     tags: card.tags.map((tag) => spellings.get(tag) ?? tag),
   }));
 
-  for (const table of [cardTable, tagTable, termTable]) await table.add(sql, respelt);
+  await cardTable.add(sql, respelt);
+  await tagTable.add(sql, respelt);
+  await termTable.add(sql, respelt);
 }
 
 /** Adds all of the cards or none. They are dated a millisecond apart, which keeps their order. */

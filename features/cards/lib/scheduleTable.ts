@@ -1,3 +1,4 @@
+import { localDay, startOfDayAfter } from '@/lib/calendar';
 import { insertRows, scanRows, type Sql } from '@/lib/database';
 import type { StoredSchedule } from './schedule';
 import type { Schedule } from './schemas';
@@ -5,19 +6,31 @@ import { hasTag, type TagCount } from './tagTable';
 
 const STUDIED = `schedules INDEXED BY schedules_by_due WHERE state != 'new'`;
 
+type ScheduleRow = StoredSchedule & { dueDay: string | null };
+
+/** A card that is due from the start of a day has that day stored too, for `followTimeZone`. */
+function toRow(schedule: StoredSchedule): ScheduleRow {
+  const startsItsDay =
+    schedule.intervalDays > 0 &&
+    startOfDayAfter(schedule.dueAt, 0).toISOString() === schedule.dueAt;
+  return { ...schedule, dueDay: startsItsDay ? localDay(schedule.dueAt) : null };
+}
+
+const fromRow = ({ dueDay, ...schedule }: ScheduleRow): StoredSchedule => schedule;
+
 export const put = (sql: Sql, schedules: StoredSchedule[]) =>
-  insertRows(sql, 'INSERT OR REPLACE INTO schedules', schedules);
+  insertRows(sql, 'INSERT OR REPLACE INTO schedules', schedules.map(toRow));
 
 export const remove = (sql: Sql, cardId: string) =>
   sql.run('DELETE FROM schedules WHERE cardId = ?', [cardId]);
 
 export async function get(sql: Sql, cardId: string): Promise<StoredSchedule | null> {
-  const [row] = await sql.all<StoredSchedule>('SELECT * FROM schedules WHERE cardId = ?', [cardId]);
-  return row ?? null;
+  const [row] = await sql.all<ScheduleRow>('SELECT * FROM schedules WHERE cardId = ?', [cardId]);
+  return row ? fromRow(row) : null;
 }
 
 export const scan = (sql: Sql, visit: (schedules: StoredSchedule[]) => Promise<void>) =>
-  scanRows(sql, 'schedules', visit);
+  scanRows<ScheduleRow>(sql, 'schedules', (rows) => visit(rows.map(fromRow)));
 
 export const countInState = (sql: Sql, state: Schedule['state']) =>
   sql.number('SELECT count(*) FROM schedules WHERE state = ?', [state]);
@@ -75,3 +88,19 @@ export const idsFailedOn = (sql: Sql, day: string) =>
 
 export const clearFailures = (sql: Sql) =>
   sql.run('UPDATE schedules SET failedOn = NULL WHERE failedOn IS NOT NULL');
+
+/** After travel, makes each card due from the start of its day where the learner is now. */
+export async function followTimeZone(sql: Sql) {
+  const days = await sql.all<{ dueDay: string; dueAt: string }>(
+    'SELECT DISTINCT dueDay, dueAt FROM schedules WHERE dueDay IS NOT NULL',
+  );
+  for (const { dueDay, dueAt } of days) {
+    const here = startOfDayAfter(dueDay, 0).toISOString();
+    if (here === dueAt) continue;
+    await sql.run('UPDATE schedules SET dueAt = ? WHERE dueAt = ? AND dueDay = ?', [
+      here,
+      dueAt,
+      dueDay,
+    ]);
+  }
+}

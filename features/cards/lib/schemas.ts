@@ -23,8 +23,10 @@ const text = (limit: number) =>
     .refine((value) => value.length <= limit || characterCount(value) <= limit);
 
 /** Times are stored in UTC, so that they sort as text. */
-export const instantSchema = z.iso
-  .datetime({ offset: true })
+export const instantSchema = z
+  .string()
+  .transform((time) => time.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(z.iso.datetime({ offset: true }))
   .transform((time) => new Date(time).toISOString());
 
 export const cardSchema = z.object({

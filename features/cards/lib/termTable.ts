@@ -1,14 +1,14 @@
 import { insertRows, type Sql, type Tier } from '@/lib/database';
 import { searchKeys, toneKey } from '@/lib/romanization';
 import type { SearchQuery } from '@/lib/searchQuery';
-import { fold, glossPieces } from '@/lib/text';
+import { foldWord, glossPieces } from '@/lib/text';
 import type { Card } from './schemas';
 
 /** What search finds a card by. */
 const termsOf = (card: Card) => ({
   tones: [toneKey(card.romanTailo)],
   keys: searchKeys(card.romanTailo),
-  texts: [...new Set([fold(card.hanzi), ...glossPieces(card.gloss)])],
+  texts: [...new Set([foldWord(card.hanzi), ...glossPieces(card.gloss)])],
 });
 
 const rowsOf = (card: Card) =>

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { PlayButton, RecordControls, type Recorder } from '@/features/audio';
 import { soundOfEntry, soundOfRecording } from '@/features/audio/lib';
-import type { DictEntry } from '@/features/dictionary/lib';
 import { useServices } from '@/lib/device';
 import { Column, Copy, Menu, MenuItem, RoundButton } from '@/shared/components';
 import type { SectionProps } from './sectionProps';
 
-type Props = SectionProps & { entry: DictEntry | null; recorder: Recorder };
+type Props = SectionProps & { recorder: Recorder };
 
 export function AudioField({ draft, onChange, entry, recorder }: Props) {
   const { t } = useTranslation();

@@ -1,19 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GlossLanguage, GlossText } from '@/features/dictionary';
-import { entryGloss, type DictEntry } from '@/features/dictionary/lib';
+import { entryGloss } from '@/features/dictionary/lib';
 import { usePreferences } from '@/features/preferences';
 import { Column, Copy, Field, Line, Pane, Tap } from '@/shared/components';
 import { space } from '@/theme';
 import { withEntryGloss } from '../lib/draft';
 import type { SectionProps } from './sectionProps';
 
-export function MeaningField({
-  draft,
-  onChange,
-  errorOf,
-  entry,
-}: SectionProps & { entry: DictEntry | null }) {
+export function MeaningField({ draft, onChange, errorOf, entry }: SectionProps) {
   const { t } = useTranslation();
   const { nativeLang } = usePreferences();
   const offered = entry && draft.gloss.trim() === '' ? entryGloss(entry, nativeLang) : null;

@@ -5,6 +5,7 @@ import { GlossText, useSpelling, WordLine } from '@/features/dictionary';
 import { entryGloss, type DictEntry } from '@/features/dictionary/lib';
 import { usePreferences } from '@/features/preferences';
 import { EntryPicker, useSearch } from '@/features/search';
+import { useServices } from '@/lib/device';
 import { FONTS } from '@/lib/fonts';
 import { toTailo } from '@/lib/romanization';
 import {
@@ -12,6 +13,7 @@ import {
   Column,
   Copy,
   Field,
+  Hanzi,
   Line,
   Menu,
   Pill,
@@ -25,15 +27,19 @@ import type { SectionProps } from './sectionProps';
 
 const SUGGESTIONS = 4;
 
-export function WordFields({ draft, onChange, errorOf }: SectionProps) {
+export function WordFields({ draft, onChange, errorOf, entry }: SectionProps) {
   const { t } = useTranslation();
   const { nativeLang: lang } = usePreferences();
   const spell = useSpelling();
   const [help, setHelp] = useState<'picker' | 'suggestions' | null>(null);
   const savedAs = toTailo(draft.romanTailo).trim();
 
-  function pick(entry: DictEntry) {
-    onChange(withEntry(draft, entry, { lang, spell }));
+  // A text field has one font, so a rare character may show in it as a box.
+  const { rareHanzi } = useServices().dictionaryAssets;
+  const hasRareHanzi = [...draft.hanzi].some((character) => rareHanzi.includes(character));
+
+  function pick(picked: DictEntry) {
+    onChange(withEntry(draft, picked, { lang, spell }));
     setHelp(null);
   }
 
@@ -53,6 +59,7 @@ export function WordFields({ draft, onChange, errorOf }: SectionProps) {
           autoCapitalize="none"
           style={styles.hanzi}
         />
+        {hasRareHanzi && <Hanzi text={draft.hanzi} size={22} ink="quiet" />}
         {draft.hanzi.trim() === '' && savedAs !== '' && (
           <Line>
             <Pill
@@ -84,7 +91,9 @@ export function WordFields({ draft, onChange, errorOf }: SectionProps) {
             <Romanized text={savedAs} size={14} />
           </Line>
         )}
-        {help === 'suggestions' && <Suggestions reading={draft.romanTailo} onPick={pick} />}
+        {help === 'suggestions' && !entry && (
+          <Suggestions reading={draft.romanTailo} onPick={pick} />
+        )}
       </Column>
       {help === 'picker' && (
         <EntryPicker

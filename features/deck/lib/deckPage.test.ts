@@ -1,4 +1,4 @@
-import { dueAt, newPhone, numberedCards } from '@/test/phone';
+import { dueAt, HOUSE, newPhone, numberedCards, WATER } from '@/test/phone';
 import { readDeckPage } from './deckPage';
 
 it.each(['due', 'created'])('gives each card once over the pages in %s order', async (order) => {
@@ -10,4 +10,12 @@ it.each(['due', 'created'])('gives each card once over the pages in %s order', a
 
   expect(pages.map((page) => page.nextOffset)).toEqual([50, 100, null]);
   expect(new Set(pages.flatMap((page) => page.cards.map(({ card }) => card.id))).size).toBe(120);
+});
+
+it('puts new cards last in due order', async () => {
+  const { db } = await newPhone([HOUSE, { ...WATER, schedule: dueAt('2027-06-01 00:00') }]);
+
+  const { cards } = await readDeckPage(db, 'due', null, 0);
+
+  expect(cards.map(({ card }) => card.hanzi)).toEqual(['水', '厝']);
 });

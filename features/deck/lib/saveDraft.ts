@@ -51,7 +51,9 @@ export async function saveDraft(
   };
 
   if (original) {
-    await updateCard(db, { ...original, ...fields, updatedAt: services.clock.now().toISOString() });
+    // An edit is newer than what it replaces, even if that was dated by a clock running fast.
+    const time = Math.max(services.clock.now().getTime(), Date.parse(original.updatedAt) + 1);
+    await updateCard(db, { ...original, ...fields, updatedAt: new Date(time).toISOString() });
   } else {
     await addCards(db, services, [{ ...fields, source: draft.source }]);
   }

@@ -1,5 +1,5 @@
 import { fill, openApp, screen, setAppState, tap, wait } from '@/test/app';
-import { HOUSE, WATER } from '@/test/phone';
+import { at, HOUSE, WATER } from '@/test/phone';
 
 async function newCard(fields = {}, options = {}) {
   const phone = await openApp(options);
@@ -60,6 +60,26 @@ it('takes the entry from a card that is edited into another word', async () => {
   await tap('Save');
 
   expect(await phone.cards()).toMatchObject([{ dictEntryId: null }]);
+});
+
+it('links an imported card to its entry on Save', async () => {
+  const phone = await edit(WATER);
+
+  await tap('Save');
+
+  expect(await phone.cards()).toMatchObject([{ dictEntryId: 'd814' }]);
+});
+
+it('dates an edit after the one before, even with the clock set back', async () => {
+  const phone = await edit(WATER);
+  jest.setSystemTime(at('2027-02-01 09:00'));
+
+  await fill({ Meaning: 'fresh water' });
+  await tap('Save');
+
+  expect(await phone.cards()).toMatchObject([
+    { updatedAt: at('2027-03-01 09:00:00.001').toISOString() },
+  ]);
 });
 
 it('suggests entries for a typed reading', async () => {

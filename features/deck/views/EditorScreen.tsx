@@ -20,6 +20,14 @@ import { saveDraft } from '../lib/saveDraft';
 
 const MAX_RECORDING_SECONDS = 15;
 
+const FIELD_NAMES = {
+  hanzi: 'editor.hanzi',
+  romanTailo: 'preferences.romanization',
+  gloss: 'editor.meaning',
+  notes: 'editor.notes',
+  tags: 'editor.tags',
+} as const;
+
 export function EditorScreen() {
   const { t } = useTranslation();
   const params = useParams<EditorParams>();
@@ -75,7 +83,8 @@ function CardForm({
     setTriedSaving(true);
     if (!content) return;
     // An unchanged card keeps its date, so that it never beats a real edit in a merge.
-    if (hasChanges || !original) await saveDraft(context, { draft, content, original });
+    const isUnchanged = original && !hasChanges && original.dictEntryId === (entry?.id ?? null);
+    if (!isUnchanged) await saveDraft(context, { draft, content, original });
     toast(t('editor.saved'));
     guard.leave();
   });
@@ -85,15 +94,19 @@ function CardForm({
     if (errors[field] === 'tooLong') return t('editor.tooLong', { limit: CARD_LIMITS[field] });
     return errors[field] && t('editor.required');
   }
-  const section = { draft, onChange, errorOf };
+  const [firstWrong] = Object.keys(errors) as (keyof DraftErrors)[];
+  const section = { draft, entry, onChange, errorOf };
 
   return (
     <Page
       title={title}
       footer={
         <>
-          {Object.keys(errors).length > 0 && <Remark text={t('editor.checkFields')} />}
-          {isDuplicate && !isLeaving && <Remark text={t('editor.duplicate')} ink="hard" />}
+          {/* The field itself may be off screen. */}
+          {firstWrong && <Remark text={`${t(FIELD_NAMES[firstWrong])}: ${errorOf(firstWrong)}`} />}
+          {isDuplicate && !firstWrong && !isLeaving && (
+            <Remark text={t('editor.duplicate')} ink="hard" />
+          )}
           <ActionButton
             emphasis="main"
             label={t('common.save')}
@@ -105,8 +118,8 @@ function CardForm({
       }
     >
       <WordFields {...section} />
-      <MeaningField {...section} entry={entry} />
-      <AudioField {...section} entry={entry} recorder={recorder} />
+      <MeaningField {...section} />
+      <AudioField {...section} recorder={recorder} />
       <Field
         label={t('editor.notes')}
         value={draft.notes}

@@ -1,22 +1,22 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePreferences } from '@/features/preferences';
-import { directionOf, isChinese } from '@/lib/i18n/languages';
+import { isChinese } from '@/lib/i18n/languages';
 import { hasHanzi } from '@/lib/text';
 import { Annotated, Copy, Hanzi, Romanized } from '@/shared/components';
 import { space, type Ink } from '@/theme';
-import { useSpelling } from '../hooks/useDictionary';
+import { useShownWord } from '../hooks/useDictionary';
 import type { Gloss } from '../lib';
 
 type WordProps = { hanzi: string; tailo: string; size?: number; children?: ReactNode };
 
 /** A word on one line: its Hanzi, then its reading in the chosen system. */
 export function WordLine({ hanzi, tailo, size = 22, children }: WordProps) {
-  const spell = useSpelling();
+  const { headword, reading } = useShownWord(hanzi, tailo);
   return (
     <View style={styles.word}>
-      <Hanzi text={hanzi} size={size} />
-      {spell(tailo) !== hanzi && <Romanized text={spell(tailo)} size={16} ink="link" />}
+      <Hanzi text={headword} size={size} />
+      {reading !== '' && <Romanized text={reading} size={16} ink="link" />}
       {children}
     </View>
   );
@@ -35,7 +35,7 @@ export function GlossText({ gloss, size = 16, ...rest }: GlossProps) {
     );
   }
   return (
-    <Copy style={{ fontSize: size, writingDirection: directionOf(gloss.lang) }} {...rest}>
+    <Copy style={{ fontSize: size, writingDirection: 'auto' }} {...rest}>
       {gloss.text}
     </Copy>
   );

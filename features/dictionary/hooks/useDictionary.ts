@@ -1,7 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { usePreferences } from '@/features/preferences';
 import { requiredContext } from '@/lib/requiredContext';
-import { toPoj } from '@/lib/romanization';
+import { toPoj, toTailo } from '@/lib/romanization';
 import { shownGloss, type Dictionary, type StoredGloss } from '../lib';
 
 export const [DictionaryProvider, useDictionary] = requiredContext<Dictionary>('Dictionary');
@@ -31,4 +31,12 @@ export function useShownGloss(stored: StoredGloss) {
 export function useSpelling() {
   const { romanization } = usePreferences();
   return (tailo: string) => (romanization === 'poj' ? toPoj(tailo) : tailo);
+}
+
+/** A card with its romanization in place of Hanzi shows that once, in the chosen system. */
+export function useShownWord(hanzi: string, tailo: string) {
+  const reading = useSpelling()(tailo);
+  return toTailo(hanzi) === tailo
+    ? { headword: reading, reading: '' }
+    : { headword: hanzi, reading };
 }

@@ -64,3 +64,15 @@ it.each([
 it.each(LANGUAGE_TAGS)('has a gloss in %s for each of the 500 core words', (lang) => {
   expect(coreWords().filter(({ id }) => coreGloss(id, lang))).toHaveLength(500);
 });
+
+it("matches a word to its own entry before a commoner word's variant", async () => {
+  const { services } = await newPhone();
+
+  expect(await createDictionary(services).entryFor('庶', 'sù')).toMatchObject({ hanzi: '庶' });
+});
+
+it.each(['āu--ji̍t', 'āu-ji̍t'])('tells 後日 %s by its neutral tone', async (tailo) => {
+  const { services } = await newPhone();
+
+  expect(await createDictionary(services).entryFor('後日', tailo)).toMatchObject({ tailo });
+});

@@ -18,6 +18,8 @@ export type DictEntry = {
   otherReadings: string[];
   /** The ministry's definitions, in its own words. */
   senses: string[];
+  /** A proverb, a loanword, a place or a surname. */
+  isAppendix: boolean;
 };
 
 /** An entry as it is bundled, with the terms that the phone indexes it by. */
@@ -25,7 +27,7 @@ export type DictRecord = DictEntry & {
   search: {
     /** The folded headword first, then its Simplified and other spellings. */
     spellings: string[];
-    /** The `toneKey` of each reading. */
+    /** The `toneKey` of the first reading, then of the others, then of each without its `--`. */
     tones: string[];
     /** The `tailoKey` of each reading. */
     readings: string[];

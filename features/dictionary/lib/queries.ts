@@ -2,11 +2,11 @@ import { firstMatches, type Sql, type SqlValue, type Tier } from '@/lib/database
 import type { LanguageTag } from '@/lib/i18n/languages';
 import { toneKey } from '@/lib/romanization';
 import type { SearchQuery } from '@/lib/searchQuery';
-import { fold, hasHanzi } from '@/lib/text';
+import { foldWord, hasHanzi } from '@/lib/text';
 import { coreWordsMeaning } from './coreWords';
 import type { DictEntry } from './entry';
 
-type TermKind = 'tones' | 'readings' | 'keys' | 'meanings' | 'coreMeanings';
+type TermKind = 'readings' | 'keys' | 'meanings' | 'coreMeanings';
 
 const termIs = (kind: TermKind, term: string): Tier => [
   'SELECT rank FROM terms WHERE kind = ? AND term = ? ORDER BY rank',
@@ -14,9 +14,12 @@ const termIs = (kind: TermKind, term: string): Tier => [
   term,
 ];
 
-const speltAs = (text: string): Tier => [
-  `SELECT rank FROM terms WHERE kind = 'spellings' AND term = ? ORDER BY place > 0, rank`,
-  text,
+/** Words whose own spelling or first reading it is come before those that have it as a variant. */
+const formIs = (kind: 'spellings' | 'tones', term: string): Tier => [
+  `SELECT rank FROM terms JOIN entries USING (rank) WHERE kind = ? AND term = ?
+   ORDER BY entry ->> 'isAppendix', place > 0, rank`,
+  kind,
+  term,
 ];
 
 // Keys hold only a to z, so none has a wildcard.
@@ -48,7 +51,7 @@ function tiersFor({ text, reading }: SearchQuery, lang: LanguageTag): Tier[] {
 
   if (!reading) {
     return [
-      speltAs(text),
+      formIs('spellings', text),
       ...everydayMeaning,
       termIs('meanings', text),
       textHolds('spellings', text),
@@ -57,7 +60,7 @@ function tiersFor({ text, reading }: SearchQuery, lang: LanguageTag): Tier[] {
     ];
   }
   return [
-    ...(reading.tones ? [termIs('tones', reading.tones)] : []),
+    ...(reading.tones ? [formIs('tones', reading.tones)] : []),
     ...everydayMeaning,
     termIs('readings', reading.tailo),
     termIs('keys', reading.typed),
@@ -92,14 +95,14 @@ export async function entryById(sql: Sql, id: string) {
   return entry ?? null;
 }
 
-/** Surnames and places are ranked last, so a main entry wins. */
+/** A main entry beats a surname, and a headword beats another word's variant: 酸 is not 痠. */
 export async function entryForWord(sql: Sql, hanzi: string, reading: string) {
   const [entry] = await readEntries(
     sql,
     `SELECT entry FROM terms AS spelling JOIN terms AS tone USING (rank) JOIN entries USING (rank)
      WHERE spelling.kind = 'spellings' AND spelling.term = ? AND tone.kind = 'tones' AND tone.term = ?
-     ORDER BY rank LIMIT 1`,
-    [fold(hanzi), toneKey(reading)],
+     ORDER BY entry ->> 'isAppendix', spelling.place > 0, tone.place > 0, rank LIMIT 1`,
+    [foldWord(hanzi), toneKey(reading)],
   );
   return entry ?? null;
 }

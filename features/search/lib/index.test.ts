@@ -40,6 +40,9 @@ it.each([
   ['chhuan', '喘'],
   ['𠢕', '𠢕'],
   ['謝謝', '多謝'],
+  ['thank you!', '多謝'],
+  ['多謝。', '多謝'],
+  ['台鐵', '臺鐵'],
   ['eat', '食'],
   ['beautiful', '媠'],
 ])('leads %s to %s', async (typed, hanzi) => {

@@ -3,6 +3,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { checkAndCopyDaily } from '@/features/backup/lib';
 import { DECK_KEY } from '@/features/cards';
+import { scheduleTable } from '@/features/cards/lib';
+import { bestEffort } from '@/lib/async';
 import { startOfDayAfter } from '@/lib/calendar';
 import type { Database } from '@/lib/database';
 import { useServices } from '@/lib/device';
@@ -22,6 +24,7 @@ export function useUpkeep(db: Database, onDamage: () => void) {
       clearTimeout(midnight);
       midnight = setTimeout(catchUp, startOfDayAfter(now, 1).getTime() - now.getTime());
       refreshScreens();
+      await bestEffort(() => db.transaction(scheduleTable.followTimeZone));
       if ((await checkAndCopyDaily(services)).isDamaged) reportDamage();
     }
 

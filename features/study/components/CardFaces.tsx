@@ -4,7 +4,13 @@ import { StyleSheet } from 'react-native';
 import { PlayButton, usePlay, useSoundsOf } from '@/features/audio';
 import type { Sound } from '@/features/audio/lib';
 import type { Card } from '@/features/cards/lib';
-import { GlossLanguage, GlossText, useShownGloss, useSpelling } from '@/features/dictionary';
+import {
+  GlossLanguage,
+  GlossText,
+  useShownGloss,
+  useShownWord,
+  useSpelling,
+} from '@/features/dictionary';
 import { usePreferences } from '@/features/preferences';
 import { characterCount } from '@/lib/text';
 import { Column, Copy, Hairline, Hanzi, Line, Pill, Romanized, Stamp } from '@/shared/components';
@@ -14,21 +20,21 @@ import { maskHeadword } from '../lib/maskHeadword';
 type Props = { card: Card };
 
 function headwordSize(hanzi: string, largest: number): number {
-  return Math.max(26, Math.min(largest, 220 / characterCount(hanzi)));
+  return Math.max(22, Math.min(largest, 220 / characterCount(hanzi)));
 }
 
-const glossSize = (text: string) => (text.length > 40 ? 19 : 25);
+const lineSize = (text: string) => (text.length > 40 ? 17 : 24);
 
 function SpokenWord({ card, largest }: Props & { largest: number }) {
   const { t } = useTranslation();
-  const reading = useSpelling()(card.romanTailo);
+  const { headword, reading } = useShownWord(card.hanzi, card.romanTailo);
   const { own, ministry, main } = useSoundsOf(card);
   const play = usePlay();
   return (
     <>
       <Column gap="hair" style={styles.word}>
-        <Hanzi text={card.hanzi} size={headwordSize(card.hanzi, largest)} centred />
-        {reading !== card.hanzi && <Romanized text={reading} size={24} ink="link" centred />}
+        <Hanzi text={headword} size={headwordSize(headword, largest)} centred />
+        {reading !== '' && <Romanized text={reading} size={lineSize(reading)} ink="link" centred />}
       </Column>
       <PlayButton sound={main} size={52} prominent />
       {own && ministry && (
@@ -67,7 +73,7 @@ function ListeningFront({ card }: Props) {
 function MeaningFront({ card }: Props) {
   const gloss = maskHeadword(useShownGloss(card), card.hanzi);
   useAnnouncement(gloss.text);
-  return <GlossText gloss={gloss} size={glossSize(gloss.text) + 3} centred />;
+  return <GlossText gloss={gloss} size={lineSize(gloss.text) + 3} centred />;
 }
 
 const FRONTS = { word: WordFront, listening: ListeningFront, meaning: MeaningFront };
@@ -84,7 +90,7 @@ export function CardBack({ card }: Props) {
     <>
       <SpokenWord card={card} largest={52} />
       <Hairline />
-      <GlossText gloss={gloss} size={glossSize(gloss.text)} centred />
+      <GlossText gloss={gloss} size={lineSize(gloss.text)} centred />
       {card.notes !== '' && (
         <Copy ink="quiet" centred style={styles.notes}>
           {card.notes}

@@ -4,7 +4,7 @@ import Animated, { FlipInEasyY } from 'react-native-reanimated';
 import { openEditor } from '@/features/cards';
 import type { Card } from '@/features/cards/lib';
 import { Frost, RoundButton } from '@/shared/components';
-import { corner, space, tempo } from '@/theme';
+import { corner, space, tempo, useScheme } from '@/theme';
 import { CardBack, CardFront } from './CardFaces';
 
 type Props = { card: Card; revealed: boolean; onReveal(): void };
@@ -33,7 +33,7 @@ export function Flashcard({ card, revealed, onReveal }: Props) {
 function EditButton({ card }: { card: Card }) {
   const { t } = useTranslation();
   return (
-    <View style={styles.corner}>
+    <View style={[styles.corner, { backgroundColor: useScheme().raised }]}>
       <RoundButton
         glyph="edit-2"
         emphasis="link"
@@ -53,7 +53,14 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.snug,
-    padding: space.roomy,
+    paddingHorizontal: space.roomy,
+    paddingVertical: space.vast,
   },
-  corner: { position: 'absolute', top: 0, alignSelf: 'flex-end', padding: space.tight },
+  corner: {
+    position: 'absolute',
+    top: 0,
+    alignSelf: 'flex-end',
+    margin: space.tight,
+    borderRadius: corner.flashcard,
+  },
 });

@@ -1,3 +1,4 @@
+import { scheduleTable } from '@/features/cards/lib';
 import { dayAfter } from '@/lib/calendar';
 import { at, dueAt, HELLO, HOUSE, MORNING, newPhone, numberedCards, WATER } from '@/test/phone';
 import { startReview } from '@/test/sittings';
@@ -93,3 +94,14 @@ it.each(['Asia/Taipei', 'Europe/Berlin', 'America/Santiago'])(
     }
   },
 );
+
+it('makes a card due from the start of its day after travel', async () => {
+  setTimeZone('America/Los_Angeles');
+  const phone = await newPhone([WATER]);
+  await (await startReview(phone)).answer('easy');
+
+  setTimeZone('Asia/Taipei');
+  await scheduleTable.followTimeZone(phone.db);
+
+  expect(await phone.schedules()).toMatchObject([{ dueAt: at('2027-03-05 00:00').toISOString() }]);
+});

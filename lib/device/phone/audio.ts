@@ -9,15 +9,20 @@ import {
 import { Platform } from 'react-native';
 import type { Microphone, Speaker } from '../services';
 
-// iOS plays through the earpiece for as long as recording is allowed.
+// iOS plays through the earpiece for as long as recording is allowed. Mixing leaves the learner's
+// music alone: ducked, it would stay low after a recording.
 const setMode = (allowsRecording: boolean) =>
-  setAudioModeAsync({ allowsRecording, playsInSilentMode: true, interruptionMode: 'duckOthers' });
+  setAudioModeAsync({
+    allowsRecording,
+    playsInSilentMode: true,
+    interruptionMode: 'mixWithOthers',
+  });
 
 export function phoneSpeaker(): Speaker {
   let player: AudioPlayer | null = null;
 
   function stop() {
-    player?.pause();
+    // No pause() first: on iOS it ends the audio session 100 ms later, under a new recording.
     player?.remove();
     player?.release();
     player = null;

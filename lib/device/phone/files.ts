@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
+import { copyAsync } from 'expo-file-system/legacy';
 import type { Files, Folder } from '../services';
 
 // Ours, then those of expo-audio (Android, iOS), the camera, the photo picker and the shrinker.
@@ -52,7 +53,12 @@ function folderAt(directory: Directory): Folder {
         handle.writeBytes(new TextEncoder().encode(text)),
       );
     },
-    copyIn: (uri, name) => new File(uri).copy(writable(name), { overwrite: true }),
+    async copyIn(uri, name) {
+      const target = writable(name);
+      await new File(uri).copy(target, { overwrite: true });
+      // Where another Android app streams its file, copy() reads nothing. The older call streams too.
+      if (target.size === 0) await copyAsync({ from: uri, to: target.uri });
+    },
     remove: (name) => removeIfThere(fileNamed(name)),
   };
 }
