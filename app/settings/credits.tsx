@@ -1,5 +1,5 @@
 import { CreditsScreen } from '@/features/settings';
 
-export default function CreditsRoute() {
+export default function SettingsCreditsRoute() {
   return <CreditsScreen />;
 }

@@ -1,5 +1,5 @@
 import { LanguageScreen } from '@/features/settings';
 
-export default function LanguageRoute() {
+export default function NativeLanguageRoute() {
   return <LanguageScreen />;
 }

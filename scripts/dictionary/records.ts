@@ -1,4 +1,4 @@
-import { cardContentSchema } from '@/features/cards/lib';
+import { cardFieldsSchema } from '@/features/cards/lib';
 import { coreGloss, coreWords, type Clip, type DictRecord } from '@/features/dictionary/lib';
 import { toSimplified } from '@/lib/mandarin';
 import { searchKeys, tailoKey, toneKey, toPoj } from '@/lib/romanization';
@@ -53,7 +53,7 @@ export function toRecord(word: Word, written: Map<string, string>, clip?: Clip):
 export function assertMakesCards(record: DictRecord) {
   for (const gloss of [record.mandarinGloss, record.englishGloss || record.simplifiedGloss]) {
     const content = { hanzi: record.hanzi, romanTailo: record.tailo, gloss, notes: '', tags: [] };
-    const field = cardContentSchema.safeParse(content).error?.issues[0]?.path.join('.');
+    const field = cardFieldsSchema.safeParse(content).error?.issues[0]?.path.join('.');
     if (field) throw new Error(`Entry ${record.id} makes no valid card: see its ${field}.`);
   }
 }

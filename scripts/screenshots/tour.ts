@@ -81,7 +81,7 @@ async function deck({ t, dev, page, shoot, tap }: Visitor) {
   await shoot('home');
   await tap(t('tabs.deck'), 'tab');
   await shoot('deck');
-  await page.mouse.click(160, 170, { delay: 900 });
+  await page.mouse.click(160, 200, { delay: 900 });
   await shoot('deck-delete');
   await tap(t('common.delete'));
   await shoot('deck-undo');

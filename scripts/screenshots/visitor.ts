@@ -6,6 +6,9 @@ import type { LanguageTag } from '@/lib/i18n/languages';
 
 const BROWSERS = ['chromium', 'chromium-browser', 'google-chrome'];
 const SETTLE_MS = 450;
+// Left to itself, Chromium on Debian draws some Tamil in a font that has only a few of its letters.
+const TAMIL_FONT = `@font-face {
+  font-family: Roboto; src: local('Noto Sans Tamil Regular'); unicode-range: U+0B80-0BFF }`;
 
 export type Phone = { lang: LanguageTag; theme: 'light' | 'dark'; width: number; height: number };
 export type Visitor = Awaited<ReturnType<typeof visit>>;
@@ -41,6 +44,7 @@ export async function visit(browser: Browser, url: string, phone: Phone, folder:
   });
   page.setDefaultTimeout(60_000);
   await page.goto(url, { timeout: 300_000 });
+  await page.addStyleTag({ content: TAMIL_FONT });
 
   const control = (name: string, role: Role = 'button') =>
     page.getByRole(role, { name, exact: true }).first();

@@ -26,7 +26,7 @@ export function Romanized({ text, size, ...rest }: Props & { selectable?: boolea
 export function Hanzi({ text, size, ...rest }: Props) {
   const { rareHanzi } = useServices().dictionaryAssets;
   const runs = text.split(
-    new RegExp(`([${rareHanzi}]+|[A-Za-z\u00c0-\u036f\u1e00-\u1effⁿ]+)`, 'u'),
+    new RegExp(`([${rareHanzi}]+|[A-Za-z\u00c0-\u024f\u0300-\u036f\u1e00-\u1effⁿ]+)`, 'u'),
   );
   const fontOf = (run: string) => (hasHanzi(run) ? FONTS.rareHanzi : FONTS.romanization);
 
@@ -77,7 +77,7 @@ export function Annotated({ text, aid, reader, size, ink, centred }: AnnotatedPr
             <View key={index} style={styles.piece}>
               {piece.reading !== undefined && (
                 <View style={styles.reading}>
-                  <Hanzi text={piece.reading} size={Math.max(10, size * 0.46)} ink="quiet" />
+                  <Hanzi text={piece.reading} size={Math.max(10, size * 0.5)} ink="quiet" />
                 </View>
               )}
               <Characters text={piece.text} size={size} ink={ink} />

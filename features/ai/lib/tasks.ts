@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { cardContentSchema } from '@/features/cards/lib';
+import { cardFieldsSchema } from '@/features/cards/lib';
 import type { Preferences } from '@/features/preferences/lib';
 import type { AiRequest } from '@/lib/device';
 import { LANGUAGES } from '@/lib/i18n/languages';
@@ -22,7 +22,7 @@ export type AiTask<Answer> = {
   read(json: string): Answer;
 };
 
-const wordSchema = cardContentSchema.pick({ hanzi: true, romanTailo: true, gloss: true });
+const wordSchema = cardFieldsSchema.pick({ hanzi: true, romanTailo: true, gloss: true });
 export type AiWord = z.infer<typeof wordSchema>;
 
 const entrySchema = wordSchema.extend({

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { cardContentSchema, deleteCard, GRADES } from '@/features/cards/lib';
+import { cardFieldsSchema, takeOutCard, GRADES } from '@/features/cards/lib';
 import {
   backupWith,
   CARD,
@@ -157,7 +157,7 @@ it.each(['merge', 'replace'])(
 
 it("exports a deleted card's logs", async () => {
   const phone = await phoneWith(backupWith());
-  await deleteCard(phone.db, 'card-1');
+  await takeOutCard(phone.db, 'card-1');
 
   expect(JSON.parse(await exportFrom(phone))).toMatchObject({ cards: [], logs: [LOG] });
 });
@@ -182,7 +182,7 @@ it('carries any deck to another phone whole', async () => {
   });
   const card = fc
     .tuple(content, fc.option(text))
-    .map(([typed, recording]) => ({ ...cardContentSchema.parse(typed), recording }));
+    .map(([typed, recording]) => ({ ...cardFieldsSchema.parse(typed), recording }));
 
   await fc.assert(
     fc.asyncProperty(

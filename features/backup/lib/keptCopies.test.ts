@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { deleteCard } from '@/features/cards/lib';
+import { takeOutCard } from '@/features/cards/lib';
 import { backupWith, importInto, wholeDeck } from '@/test/backups';
 import { HOUSE, newPhone, WATER } from '@/test/phone';
 import { checkAndCopyDaily, eraseStorage, sweepRecordings } from '.';
@@ -26,7 +26,7 @@ function makeCopiesSlow({ services: { databases } }) {
 }
 
 async function deleteFirstCard(phone) {
-  await deleteCard(phone.db, (await phone.cards())[0].id);
+  await takeOutCard(phone.db, (await phone.cards())[0].id);
 }
 
 it('keeps one copy for each of the last seven days of use', async () => {

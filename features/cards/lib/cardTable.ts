@@ -1,24 +1,24 @@
 import { firstMatches, insertRows, scanRows, type Sql, type Tier } from '@/lib/database';
 import type { SearchQuery } from '@/lib/searchQuery';
-import { fromCardRow, toCardRow, type CardRow } from './cardRow';
+import { fromStoredCard, toStoredCard, type StoredCard } from './storedCard';
 import type { Card, Schedule } from './schemas';
 import { hasTag } from './tagTable';
 import { termTiers } from './termTable';
 
 export const add = (sql: Sql, cards: Card[]) =>
-  insertRows(sql, 'INSERT INTO cards', cards.map(toCardRow));
+  insertRows(sql, 'INSERT INTO cards', cards.map(toStoredCard));
 
 export const remove = (sql: Sql, id: string) => sql.run('DELETE FROM cards WHERE id = ?', [id]);
 
 export const count = (sql: Sql) => sql.number('SELECT count(*) FROM cards');
 
 export async function get(sql: Sql, id: string): Promise<Card | null> {
-  const [row] = await sql.all<CardRow>('SELECT * FROM cards WHERE id = ?', [id]);
-  return row ? fromCardRow(row) : null;
+  const [row] = await sql.all<StoredCard>('SELECT * FROM cards WHERE id = ?', [id]);
+  return row ? fromStoredCard(row) : null;
 }
 
 export const scan = (sql: Sql, visit: (cards: Card[]) => Promise<void>) =>
-  scanRows<CardRow>(sql, 'cards', (rows) => visit(rows.map(fromCardRow)));
+  scanRows<StoredCard>(sql, 'cards', (rows) => visit(rows.map(fromStoredCard)));
 
 export const recordingNames = (sql: Sql) =>
   sql.column<string>('SELECT userAudioPath FROM cards WHERE userAudioPath IS NOT NULL');
@@ -47,7 +47,7 @@ export async function page(
       : ['cards', 'id', 'createdAt DESC, id DESC'];
   const tagged = hasTag(id, options.tag);
 
-  const rows = await sql.all<CardRow & Omit<ListedCard, 'card'>>(
+  const rows = await sql.all<StoredCard & Omit<ListedCard, 'card'>>(
     `SELECT cards.*, state, dueAt FROM cards JOIN schedules ON cardId = id
      WHERE id IN (
        SELECT ${id} FROM ${table} WHERE ${tagged.condition} ORDER BY ${order} LIMIT ? OFFSET ?
@@ -55,7 +55,7 @@ export async function page(
      ORDER BY ${order}`,
     [...tagged.params, options.limit, options.offset],
   );
-  return rows.map(({ state, dueAt, ...row }) => ({ card: fromCardRow(row), state, dueAt }));
+  return rows.map(({ state, dueAt, ...row }) => ({ card: fromStoredCard(row), state, dueAt }));
 }
 
 /**
@@ -76,9 +76,9 @@ export async function search(
       JSON.stringify(matchingEntryIds),
     ],
   ];
-  const rows = await sql.all<CardRow>(
+  const rows = await sql.all<StoredCard>(
     'SELECT cards.* FROM json_each(?) JOIN cards ON cards.id = value ORDER BY key',
     [JSON.stringify(await firstMatches(sql, tiers, limit))],
   );
-  return rows.map(fromCardRow);
+  return rows.map(fromStoredCard);
 }

@@ -48,7 +48,7 @@ export async function addCards(db: Database, services: Services, newCards: NewCa
   return cards;
 }
 
-export const updateCard = (db: Database, card: Card) =>
+export const rewriteCard = (db: Database, card: Card) =>
   db.transaction(async (sql) => {
     await removeContent(sql, card.id);
     await writeCards(sql, [card]);
@@ -61,7 +61,7 @@ export async function readScheduledCard(sql: Sql, id: string): Promise<Scheduled
 }
 
 /** Gives what `putBackCard` needs. The card's logs and its recording's file stay. */
-export const deleteCard = (db: Database, id: string) =>
+export const takeOutCard = (db: Database, id: string) =>
   db.transaction(async (sql) => {
     const deleted = await readScheduledCard(sql, id);
     await scheduleTable.remove(sql, id);

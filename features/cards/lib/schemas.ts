@@ -49,10 +49,10 @@ export const cardSchema = z.object({
 export type Card = z.infer<typeof cardSchema>;
 
 /** What the learner or the AI must give to make a card. */
-export const cardContentSchema = cardSchema
+export const cardFieldsSchema = cardSchema
   .pick({ hanzi: true, romanTailo: true, notes: true, tags: true })
   .extend({ gloss: cardSchema.shape.gloss.min(1) });
-export type CardContent = z.infer<typeof cardContentSchema>;
+export type CardFields = z.infer<typeof cardFieldsSchema>;
 
 export const scheduleSchema = z.object({
   cardId: id,

@@ -2,14 +2,14 @@ import type { LanguageTag } from '@/lib/i18n/languages';
 import { fold } from '@/lib/text';
 import type { Card } from './schemas';
 
-export type CardRow = Omit<Card, 'tags' | 'glossLang' | 'glossFromDictionary'> & {
+export type StoredCard = Omit<Card, 'tags' | 'glossLang' | 'glossFromDictionary'> & {
   tags: string;
   glossLang: LanguageTag | null;
   glossFromDictionary: number;
   searchText: string;
 };
 
-export function toCardRow(card: Card): CardRow {
+export function toStoredCard(card: Card): StoredCard {
   return {
     id: card.id,
     hanzi: card.hanzi,
@@ -28,7 +28,7 @@ export function toCardRow(card: Card): CardRow {
   };
 }
 
-export function fromCardRow(row: CardRow): Card {
+export function fromStoredCard(row: StoredCard): Card {
   const { tags, glossLang, glossFromDictionary, searchText, ...fields } = row;
   return {
     ...fields,

@@ -20,12 +20,7 @@ export function UndoBar({ onUndo }: { onUndo(): void }) {
       <Copy kind="strong" ink="canvasBottom">
         {t('deck.deleted')}
       </Copy>
-      <ActionButton
-        emphasis="main"
-        label={t('common.undo')}
-        onPress={onUndo}
-        style={styles.button}
-      />
+      <ActionButton emphasis="main" label={t('common.undo')} onPress={onUndo} />
     </Animated.View>
   );
 }
@@ -36,6 +31,7 @@ const styles = StyleSheet.create({
     start: space.base,
     end: space.base,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: space.snug,
@@ -43,5 +39,4 @@ const styles = StyleSheet.create({
     paddingVertical: space.tight,
     borderRadius: corner.pane,
   },
-  button: { maxWidth: '55%' },
 });

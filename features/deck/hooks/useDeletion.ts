@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useDatabase } from '@/features/cards';
-import { deleteCard, putBackCard, type Card, type ScheduledCard } from '@/features/cards/lib';
+import { takeOutCard, putBackCard, type Card, type ScheduledCard } from '@/features/cards/lib';
 import { useAction } from '@/shared/hooks';
 
 const UNDO_MS = 5000;
@@ -19,7 +19,7 @@ export function useDeletion() {
 
   const confirm = useAction(async (card: Card) => {
     setAsked(null);
-    setDeleted(await deleteCard(db, card.id));
+    setDeleted(await takeOutCard(db, card.id));
   });
   const undo = useAction(async (removed: ScheduledCard) => {
     await putBackCard(db, removed);

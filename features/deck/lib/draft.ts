@@ -1,10 +1,10 @@
 import type { EditorParams } from '@/features/cards';
 import {
-  cardContentSchema,
+  cardFieldsSchema,
   cardTable,
   uniqueTags,
   type Card,
-  type CardContent,
+  type CardFields,
 } from '@/features/cards/lib';
 import {
   entryGloss,
@@ -17,7 +17,7 @@ import type { Sql } from '@/lib/database';
 import type { LanguageTag } from '@/lib/i18n/languages';
 
 /** The editor's fields, exactly as they were typed. */
-export type Draft = CardContent & {
+export type Draft = CardFields & {
   /** A tag that is typed but not yet added. */
   tagText: string;
   /** The entry that the card is known to be, for as long as its word stays this one. */
@@ -119,10 +119,10 @@ export async function loadDraft(params: EditorParams, sources: DraftSources) {
   return { original, draft: entry ? withEntry(typed, entry, sources) : typed };
 }
 
-export type DraftErrors = Partial<Record<keyof CardContent, 'required' | 'tooLong'>>;
+export type DraftErrors = Partial<Record<keyof CardFields, 'required' | 'tooLong'>>;
 
-export function checkDraft(draft: Draft): { content?: CardContent; errors: DraftErrors } {
-  const { data, error } = cardContentSchema.safeParse(withTypedTags(draft));
+export function checkDraft(draft: Draft): { content?: CardFields; errors: DraftErrors } {
+  const { data, error } = cardFieldsSchema.safeParse(withTypedTags(draft));
   const problems = (error?.issues ?? []).map((issue) => [
     issue.path[0],
     issue.code === 'too_small' ? 'required' : 'tooLong',

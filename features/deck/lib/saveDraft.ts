@@ -1,5 +1,5 @@
 import { newRecordingName } from '@/features/audio/lib';
-import { addCards, updateCard, type Card, type CardContent } from '@/features/cards/lib';
+import { addCards, rewriteCard, type Card, type CardFields } from '@/features/cards/lib';
 import type { Dictionary } from '@/features/dictionary/lib';
 import type { Database } from '@/lib/database';
 import type { Services } from '@/lib/device';
@@ -37,7 +37,7 @@ export async function saveDraft(
     dictionary,
     lang,
   }: { db: Database; services: Services; dictionary: Dictionary; lang: LanguageTag },
-  { draft, content, original }: { draft: Draft; content: CardContent; original: Card | null },
+  { draft, content, original }: { draft: Draft; content: CardFields; original: Card | null },
 ) {
   const dictEntryId = await entryIdFor(draft, dictionary);
   const userAudioPath = draft.takeUri
@@ -53,7 +53,7 @@ export async function saveDraft(
   if (original) {
     // An edit is newer than what it replaces, even if that was dated by a clock running fast.
     const time = Math.max(services.clock.now().getTime(), Date.parse(original.updatedAt) + 1);
-    await updateCard(db, { ...original, ...fields, updatedAt: new Date(time).toISOString() });
+    await rewriteCard(db, { ...original, ...fields, updatedAt: new Date(time).toISOString() });
   } else {
     await addCards(db, services, [{ ...fields, source: draft.source }]);
   }

@@ -1,4 +1,4 @@
-import { deleteCard } from '@/features/cards/lib';
+import { takeOutCard } from '@/features/cards/lib';
 import { at, MORNING, newPhone, numberedCards } from '@/test/phone';
 import { startRetest, startReview } from '@/test/sittings';
 import { readStats } from '.';
@@ -74,7 +74,7 @@ it("keeps three days' study in Taipei as a streak of 3 in Berlin", async () => {
 it('keeps the streak when the studied card is deleted', async () => {
   const phone = await studiedAt(MORNING);
 
-  await deleteCard(phone.db, (await phone.logs())[0].cardId);
+  await takeOutCard(phone.db, (await phone.logs())[0].cardId);
 
   expect((await readStats(phone.db, at(MORNING))).streak).toBe(1);
 });

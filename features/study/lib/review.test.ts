@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { deleteCard, GRADES } from '@/features/cards/lib';
+import { takeOutCard, GRADES } from '@/features/cards/lib';
 import { dueAt, HELLO, HOUSE, newPhone, numberedCards, WATER } from '@/test/phone';
 import { startReview } from '@/test/sittings';
 import { recapOf } from './recap';
@@ -54,7 +54,7 @@ it('passes over a card that has left the deck', async () => {
   const phone = await newPhone([WATER, HOUSE, HELLO]);
   const review = await startReview(phone);
 
-  await deleteCard(phone.db, (await phone.cards())[1].id);
+  await takeOutCard(phone.db, (await phone.cards())[1].id);
 
   expect(await review.finish()).toEqual(['水', '你好']);
 });
