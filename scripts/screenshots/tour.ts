@@ -32,7 +32,7 @@ async function firstCard({ t, page, see, shoot, tap, tapText, type }: Visitor) {
     await page.waitForFunction('document.querySelector("audio").currentTime > 0');
   }
   await tap(t('search.addAsCard'));
-  await see(t('audio.ministry'));
+  await see(t('editor.savedAs'));
   await shoot('editor');
   await tap(t('audio.record'));
   await page.waitForTimeout(1000);
