@@ -39,6 +39,16 @@ it('keeps one copy for each of the last seven days of use', async () => {
   ]);
 });
 
+it('leaves the chat out of a copy', async () => {
+  const phone = await newPhone([WATER]);
+  await phone.db.run(`INSERT INTO chat_messages VALUES ('1', 'user', 'my secret', '')`);
+
+  await openOn(phone, 10);
+
+  const file = phone.services.databases.pathOf(copiesOf(phone)[0].name);
+  expect(fs.readFileSync(file).includes('my secret')).toBe(false);
+});
+
 it('keeps no copy of an empty deck', async () => {
   const phone = await newPhone();
 

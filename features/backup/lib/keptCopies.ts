@@ -1,6 +1,6 @@
 import { bestEffort, createJobQueue } from '@/lib/async';
 import { localDay } from '@/lib/calendar';
-import { removeDatabase, type DatabaseFolder, type Sql } from '@/lib/database';
+import { removeDatabase, withDatabase, type DatabaseFolder, type Sql } from '@/lib/database';
 import type { Services } from '@/lib/device';
 import { UNFINISHED_COPY } from './names';
 
@@ -48,6 +48,8 @@ async function keepCopy(db: Sql, { databases, clock }: Services, reason: CopyRea
   const serial = (keptCopies(databases)[0]?.serial ?? 0) + 1;
   const name = `copy-${serial}-${reason}-${clock.now().getTime()}.db`;
   await copyDatabase(db, databases, name);
+  // A chat that the learner clears must not live on in a copy.
+  await withDatabase(databases, name, (copy) => copy.exec('DELETE FROM chat_messages'));
   return name;
 }
 
