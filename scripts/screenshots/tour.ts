@@ -48,7 +48,7 @@ async function firstCard({ t, page, see, shoot, tap, tapText, type }: Visitor) {
   await shoot('search-definition');
 }
 
-async function study({ t, lang, page, pause, see, shoot, tap }: Visitor) {
+async function study({ t, lang, page, pause, restart, see, shoot, tap }: Visitor) {
   async function answer(grade: 'again' | 'good', shot?: string) {
     await pause();
     await tap(t('review.showAnswer'));
@@ -70,7 +70,7 @@ async function study({ t, lang, page, pause, see, shoot, tap }: Visitor) {
   await answer('good');
   await shoot('retest-end');
   await tap(t('common.done'));
-  await page.reload();
+  await restart();
   await see(t('home.caughtUp'));
   await shoot('home-after-restart');
   await assertLeanStart(page, lang);

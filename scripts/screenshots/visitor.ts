@@ -43,8 +43,11 @@ export async function visit(browser: Browser, url: string, phone: Phone, folder:
     if (message.type() === 'error') errors.push(message.text());
   });
   page.setDefaultTimeout(60_000);
-  await page.goto(url, { timeout: 300_000 });
-  await page.addStyleTag({ content: TAMIL_FONT });
+  async function open() {
+    await page.goto(url, { timeout: 300_000 });
+    await page.addStyleTag({ content: TAMIL_FONT });
+  }
+  await open();
 
   const control = (name: string, role: Role = 'button') =>
     page.getByRole(role, { name, exact: true }).first();
@@ -61,6 +64,12 @@ export async function visit(browser: Browser, url: string, phone: Phone, folder:
     type: (label: string, text: string) => control(label, 'textbox').fill(text),
     see: (text: string) => page.getByText(text).filter({ visible: true }).first().waitFor(),
     pause: () => page.waitForTimeout(SETTLE_MS),
+    async restart() {
+      // The old page's SQLite needs a moment to let go of its files.
+      await page.goto('about:blank');
+      await page.waitForTimeout(3 * SETTLE_MS);
+      await open();
+    },
     async dev(job: string) {
       await page.getByTestId('dev-panel').click();
       await control(job).click();
