@@ -11,12 +11,12 @@ const screensOn = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.test.tsx'],
   resolver: 'react-native-worklets/jest/resolver.js',
-  // These two hold worklets, which have to go through Babel from their source, as under Metro.
   transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(@gorhom|'),
+    pattern.replace('(?!(', '(?!(@gorhom|make-plural|'),
   ),
   moduleNameMapper: {
     ...common.moduleNameMapper,
+    // These two hold worklets, which have to go through Babel from their source, as under Metro.
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     '^(react-native-gesture-handler|@gorhom/bottom-sheet)$': '$1/src',
@@ -33,7 +33,7 @@ module.exports = {
       displayName: 'logic',
       testMatch: ['**/*.test.ts'],
       testEnvironment: '<rootDir>/test/setup/timeZoneEnvironment.js',
-      transformIgnorePatterns: ['/node_modules/(?!expo/virtual)'],
+      transformIgnorePatterns: ['/node_modules/(?!expo/virtual|make-plural)'],
     },
     screensOn('ios'),
     screensOn('android'),
