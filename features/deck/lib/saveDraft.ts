@@ -30,6 +30,8 @@ async function keepTake(services: Services, uri: string): Promise<string> {
   return name;
 }
 
+type Edit = { draft: Draft; content: CardFields; original: Card | null; hasChanges: boolean };
+
 export async function saveDraft(
   {
     db,
@@ -37,9 +39,11 @@ export async function saveDraft(
     dictionary,
     lang,
   }: { db: Database; services: Services; dictionary: Dictionary; lang: LanguageTag },
-  { draft, content, original }: { draft: Draft; content: CardFields; original: Card | null },
+  { draft, content, original, hasChanges }: Edit,
 ) {
   const dictEntryId = await entryIdFor(draft, dictionary);
+  // An unchanged card keeps its date, so that it never beats a real edit in a merge.
+  if (original && !hasChanges && original.dictEntryId === dictEntryId) return;
   const userAudioPath = draft.takeUri
     ? await keepTake(services, draft.takeUri)
     : draft.userAudioPath;

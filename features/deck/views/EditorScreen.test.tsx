@@ -62,6 +62,16 @@ it('takes the entry from a card that is edited into another word', async () => {
   expect(await phone.cards()).toMatchObject([{ dictEntryId: null }]);
 });
 
+it('keeps the date of an unchanged card while the dictionary is being prepared', async () => {
+  const prepare = ({ services }) => void (services.files.readText = () => new Promise(() => {}));
+  const phone = await openApp({ cards: [HOUSE], prepare });
+  const before = await phone.cards();
+
+  await tap('Deck', /厝/, 'Save');
+
+  expect(await phone.cards()).toEqual(before);
+});
+
 it('links an imported card to its entry on Save', async () => {
   const phone = await edit(WATER);
 

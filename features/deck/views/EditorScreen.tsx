@@ -82,9 +82,7 @@ function CardForm({
     const { content } = checkDraft(draft);
     setTriedSaving(true);
     if (!content) return;
-    // An unchanged card keeps its date, so that it never beats a real edit in a merge.
-    const isUnchanged = original && !hasChanges && original.dictEntryId === (entry?.id ?? null);
-    if (!isUnchanged) await saveDraft(context, { draft, content, original });
+    await saveDraft(context, { draft, content, original, hasChanges });
     toast(t('editor.saved'));
     guard.leave();
   });
