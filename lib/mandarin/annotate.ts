@@ -5,7 +5,7 @@ import { withMainlandNeutralTones, withTaiwanNeutralTones } from './neutralTones
 import { withTaiwanReadings } from './taiwan';
 import { toZhuyin } from './zhuyin';
 
-type Piece = { text: string; reading?: string };
+export type Piece = { text: string; reading?: string };
 
 const KANA = /[\p{Script=Hiragana}\p{Script=Katakana}]/u;
 

@@ -1,2 +1,2 @@
-export { annotate } from './annotate';
+export { annotate, type Piece } from './annotate';
 export { toSimplified } from './simplified';

@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { useServices } from '@/lib/device';
 import { FONTS } from '@/lib/fonts';
 import type { LanguageTag, ReadingAid } from '@/lib/i18n/languages';
-import { annotate } from '@/lib/mandarin';
+import { annotate, type Piece } from '@/lib/mandarin';
 import { hasHanzi } from '@/lib/text';
 import type { Ink } from '@/theme';
 import { Copy } from './Copy';
@@ -22,12 +22,21 @@ export function Romanized({ text, size, ...rest }: Props & { selectable?: boolea
   );
 }
 
+const patterns: Record<string, RegExp> = {};
+
+/** Compiled once, since a gloss with a reading aid asks for it twice a character. */
+function otherFontRuns(rareHanzi: string): RegExp {
+  patterns[rareHanzi] ??= new RegExp(
+    `([${rareHanzi}]+|[A-Za-z\u00c0-\u024f\u0300-\u036f\u1e00-\u1effⁿ]+)`,
+    'u',
+  );
+  return patterns[rareHanzi];
+}
+
 /** Hanzi in Taiwan's forms. Rare ones and any romanization among them get the fonts they need. */
 export function Hanzi({ text, size, ...rest }: Props) {
   const { rareHanzi } = useServices().dictionaryAssets;
-  const runs = text.split(
-    new RegExp(`([${rareHanzi}]+|[A-Za-z\u00c0-\u024f\u0300-\u036f\u1e00-\u1effⁿ]+)`, 'u'),
-  );
+  const runs = text.split(otherFontRuns(rareHanzi));
   const fontOf = (run: string) => (hasHanzi(run) ? FONTS.rareHanzi : FONTS.romanization);
 
   return (
@@ -88,8 +97,6 @@ export function Annotated({ text, aid, reader, size, ink, centred }: AnnotatedPr
     </View>
   );
 }
-
-type Piece = { text: string; reading?: string };
 
 /** A line may break between Hanzi and between words, but not before closing punctuation. */
 function unbreakableGroups(pieces: Piece[]): Piece[][] {
