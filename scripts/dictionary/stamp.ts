@@ -8,7 +8,7 @@ const STAMP = 'stamp.json';
 
 /** The project's own files that the output is made from. */
 const INPUT_FOLDERS = ['data', 'scripts/dictionary', 'lib/romanization'];
-const INPUT_FILES = ['lib/text.ts'];
+const INPUT_FILES = ['lib/text.ts', 'lib/mandarin/simplified.ts'];
 
 function projectHash(): string {
   const inFolders = INPUT_FOLDERS.flatMap((folder) =>
