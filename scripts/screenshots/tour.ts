@@ -2,7 +2,8 @@ import { isChinese } from '@/lib/i18n/languages';
 import { assertLeanStart } from './leanStart';
 import type { Visitor } from './visitor';
 
-async function onboarding({ t, lang, see, shoot, tap }: Visitor) {
+async function onboarding({ t, lang, open, see, shoot, tap }: Visitor) {
+  await open();
   await see(t('welcome.title'));
   await shoot('welcome');
   await tap(t('common.continue'));

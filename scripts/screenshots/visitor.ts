@@ -21,6 +21,7 @@ export function launchChromium(): Promise<Browser> {
   if (!executablePath) throw new Error('Install Chromium, or set CHROMIUM to its path.');
 
   const args = [
+    '--disable-gpu',
     '--disable-quic',
     '--use-fake-device-for-media-stream',
     '--use-fake-ui-for-media-stream',
@@ -28,11 +29,18 @@ export function launchChromium(): Promise<Browser> {
   return chromium.launch({ executablePath, args });
 }
 
-/** Opens the app on a new phone. Controls are found by their labels in that phone's language. */
+/** Retest empties at midnight, so the phones live where it is noon. Etc/GMT+5 is behind UTC. */
+function timeZoneAtNoon(): string {
+  const hoursBehind = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
+}
+
+/** A new phone. Controls are found by their labels in that phone's language. */
 export async function visit(browser: Browser, url: string, phone: Phone, folder: string) {
   const { lang, theme, width, height } = phone;
   const page = await browser.newPage({
     locale: lang,
+    timezoneId: timeZoneAtNoon(),
     colorScheme: theme,
     viewport: { width, height },
     deviceScaleFactor: 2,
@@ -47,16 +55,17 @@ export async function visit(browser: Browser, url: string, phone: Phone, folder:
     await page.goto(url, { timeout: 300_000 });
     await page.addStyleTag({ content: TAMIL_FONT });
   }
-  await open();
 
   const control = (name: string, role: Role = 'button') =>
     page.getByRole(role, { name, exact: true }).first();
-  let shots = 0;
+  const shots: string[] = [];
 
   return {
     page,
     lang,
     errors,
+    shots,
+    open,
     t: createI18n(lang).t,
     tap: (name: string, role?: Role) => control(name, role).click(),
     tapText: (text: string) =>
@@ -77,11 +86,12 @@ export async function visit(browser: Browser, url: string, phone: Phone, folder:
     },
     async shoot(name: string) {
       await page.waitForTimeout(SETTLE_MS);
-      const file = path.join(folder, `${String(++shots).padStart(2, '0')}-${name}.png`);
+      const file = `${String(shots.length + 1).padStart(2, '0')}-${name}.png`;
       await page.screenshot({
-        path: file,
+        path: path.join(folder, file),
         style: '[data-testid="dev-panel"] { display: none } * { outline: none }',
       });
+      shots.push(file);
     },
   };
 }
