@@ -5,10 +5,10 @@ import type { SqlValue } from './driver';
 export type Tier = [query: string, ...params: SqlValue[]];
 
 /** Goes down the tiers and stops once it has enough, so that a broad search never scans. */
-export async function firstMatches(sql: Sql, tiers: Tier[], limit: number): Promise<SqlValue[]> {
-  const matches = new Set<SqlValue>();
+export async function firstMatches<Match>(sql: Sql, tiers: Tier[], limit: number) {
+  const matches = new Set<Match>();
   for (const [query, ...params] of tiers) {
-    for (const match of await sql.column<SqlValue>(`${query} LIMIT ?`, [...params, limit]))
+    for (const match of await sql.column<Match>(`${query} LIMIT ?`, [...params, limit]))
       matches.add(match);
     if (matches.size >= limit) break;
   }

@@ -32,6 +32,12 @@ async function phoneWith(backup: string) {
   return phone;
 }
 
+function loseRecordings({ services: { files } }) {
+  for (const name of files.recordings.list()) files.recordings.remove(name);
+}
+
+const tagsOfCards = async (phone) => (await phone.cards()).map((card) => card.tags);
+
 describe('Merge', () => {
   it.each([
     ['the deck was edited and the file reviewed', { cards: [EDITED] }, REVIEWED],
@@ -76,6 +82,40 @@ describe('Merge', () => {
     await importInto(phone, backupWith());
 
     expect(await phone.schedules()).toMatchObject([{ state: 'review' }]);
+  });
+
+  it('brings back a recording whose file was lost', async () => {
+    const phone = await phoneWith(backupWith(RECORDED));
+    loseRecordings(phone);
+
+    await importInto(phone, backupWith(RECORDED));
+
+    expect((await wholeDeck(phone)).cards).toMatchObject([{ sound: 'their voice' }]);
+  });
+
+  it('undoes no edit for the sake of a lost recording', async () => {
+    const phone = await phoneWith(backupWith({ cards: [{ ...RECORDED.cards[0], ...EDITED }] }));
+    loseRecordings(phone);
+
+    await importInto(phone, backupWith(RECORDED));
+
+    expect(await phone.cards()).toMatchObject([{ gloss: 'green tea' }]);
+  });
+
+  it("gives the file's tags the deck's letter case", async () => {
+    const phone = await newPhone([{ ...WATER, tags: ['Drink'] }]);
+
+    await importInto(phone, backupWith());
+
+    expect(await tagsOfCards(phone)).toEqual([['Drink'], ['Drink']]);
+  });
+
+  it('follows a newer edit to the case of a tag that no other card has', async () => {
+    const phone = await phoneWith(backupWith());
+
+    await importInto(phone, backupWith({ cards: [{ ...EDITED, tags: ['Drink'] }] }));
+
+    expect(await tagsOfCards(phone)).toEqual([['Drink']]);
   });
 
   it('brings no settings into a deck that has cards', async () => {
@@ -154,6 +194,22 @@ it.each(['merge', 'replace'])(
     expect(nth).toBeGreaterThan(15);
   },
 );
+
+it('gives a tag one letter case where the file has two', async () => {
+  const phone = await phoneWith(
+    backupWith({ cards: [CARD, { ...CARD, id: 'b', tags: ['DRINK'] }] }),
+  );
+
+  expect(await tagsOfCards(phone)).toEqual([['drink'], ['drink']]);
+});
+
+it('carries a note that was pasted with a byte-order mark just as it was saved', async () => {
+  const saved = cardFieldsSchema.parse({ ...CARD, notes: 'first line\n\uFEFFsecond line' });
+
+  const phone = await phoneWith(await exportFrom(await newPhone([saved])));
+
+  expect(await phone.cards()).toMatchObject([saved]);
+});
 
 it("exports a deleted card's logs", async () => {
   const phone = await phoneWith(backupWith());

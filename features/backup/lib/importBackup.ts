@@ -1,18 +1,18 @@
 import { cardTable } from '@/features/cards/lib';
 import type { StudySettings } from '@/features/preferences/lib';
 import { bestEffort } from '@/lib/async';
-import { migrate, removeDatabase, withDatabase, type Database } from '@/lib/database';
+import { migrate, removeDatabase, withDatabase, type Database, type Sql } from '@/lib/database';
 import type { PickedFile, Services } from '@/lib/device';
 import {
   countClashes,
   lossFromReplacing,
-  mergeDeck,
   replaceDeck,
   withIncoming,
   type ImportCounts,
   type Loss,
 } from './incomingDeck';
 import { withKeptCopy } from './keptCopies';
+import { mergeDeck } from './mergeDeck';
 import { INCOMING_DECK } from './names';
 import { refuseIfTooLarge } from './problems';
 import { readBackup, type OnProgress } from './readBackup';
@@ -76,7 +76,8 @@ export async function stageImport(
 
   async function apply(choice: ImportChoice, settings: StudySettings) {
     const takesSettings = choice === 'replace' || (await cardTable.count(db)) === 0;
-    const change = choice === 'replace' ? replaceDeck : mergeDeck;
+    const change = (sql: Sql) =>
+      choice === 'replace' ? replaceDeck(sql) : mergeDeck(sql, files.recordings);
     const counts = await withKeptCopy(db, services, 'import', () =>
       withStaged(() => db.transaction(change)),
     );

@@ -17,6 +17,15 @@ export async function get(sql: Sql, id: string): Promise<Card | null> {
   return row ? fromStoredCard(row) : null;
 }
 
+/** In the order of `ids`. */
+export async function getAll(sql: Sql, ids: string[]): Promise<Card[]> {
+  const rows = await sql.all<StoredCard>(
+    'SELECT cards.* FROM json_each(?) JOIN cards ON cards.id = value ORDER BY key',
+    [JSON.stringify(ids)],
+  );
+  return rows.map(fromStoredCard);
+}
+
 export const scan = (sql: Sql, visit: (cards: Card[]) => Promise<void>) =>
   scanRows<StoredCard>(sql, 'cards', (rows) => visit(rows.map(fromStoredCard)));
 
@@ -76,9 +85,5 @@ export async function search(
       JSON.stringify(matchingEntryIds),
     ],
   ];
-  const rows = await sql.all<StoredCard>(
-    'SELECT cards.* FROM json_each(?) JOIN cards ON cards.id = value ORDER BY key',
-    [JSON.stringify(await firstMatches(sql, tiers, limit))],
-  );
-  return rows.map(fromStoredCard);
+  return getAll(sql, await firstMatches<string>(sql, tiers, limit));
 }

@@ -6,6 +6,7 @@ import type { Word } from './cardTable';
 import { firstSchedule, type StoredSchedule } from './schedule';
 import * as scheduleTable from './scheduleTable';
 import type { Card } from './schemas';
+import { tagKey, uniqueTags } from './tags';
 import * as tagTable from './tagTable';
 import * as termTable from './termTable';
 
@@ -20,13 +21,13 @@ async function removeContent(sql: Sql, cardId: string) {
 
 /** Writes cards with their tags and search terms. A known tag keeps the deck's letter case. */
 export async function writeCards(sql: Sql, cards: Card[]) {
-  const spellings = new Map<string, string | undefined>();
-  for (const tag of new Set(cards.flatMap((card) => card.tags))) {
-    spellings.set(tag, await tagTable.spellingOf(sql, tag));
+  const spellings = new Map<string, string>();
+  for (const tag of uniqueTags(cards.flatMap((card) => card.tags))) {
+    spellings.set(tagKey(tag), (await tagTable.spellingOf(sql, tag)) ?? tag);
   }
   const respelt = cards.map((card) => ({
     ...card,
-    tags: card.tags.map((tag) => spellings.get(tag) ?? tag),
+    tags: card.tags.map((tag) => spellings.get(tagKey(tag)) ?? tag),
   }));
 
   await cardTable.add(sql, respelt);
@@ -48,11 +49,11 @@ export async function addCards(db: Database, services: Services, newCards: NewCa
   return cards;
 }
 
-export const rewriteCard = (db: Database, card: Card) =>
-  db.transaction(async (sql) => {
-    await removeContent(sql, card.id);
-    await writeCards(sql, [card]);
-  });
+/** Replaces the content of cards that are in the deck. Call it in a transaction. */
+export async function rewriteCards(sql: Sql, cards: Card[]) {
+  for (const card of cards) await removeContent(sql, card.id);
+  await writeCards(sql, cards);
+}
 
 export async function readScheduledCard(sql: Sql, id: string): Promise<ScheduledCard | null> {
   const card = await cardTable.get(sql, id);

@@ -16,11 +16,11 @@ export const MIN_EASE = 1.3;
 const id = z.string().min(1).max(100);
 const count = z.int().min(0);
 
+// Text that was pasted from a file can bring the file's invisible byte-order mark along.
+const pasted = z.string().overwrite((value) => value.replaceAll('\uFEFF', ''));
+
 const text = (limit: number) =>
-  z
-    .string()
-    .trim()
-    .refine((value) => value.length <= limit || characterCount(value) <= limit);
+  pasted.trim().refine((value) => value.length <= limit || characterCount(value) <= limit);
 
 /** Times are stored in UTC, so that they sort as text. */
 export const instantSchema = z
@@ -32,7 +32,7 @@ export const instantSchema = z
 export const cardSchema = z.object({
   id,
   hanzi: text(CARD_LIMITS.hanzi).min(1),
-  romanTailo: z.string().transform(toTailo).pipe(text(CARD_LIMITS.romanTailo)),
+  romanTailo: pasted.transform(toTailo).pipe(text(CARD_LIMITS.romanTailo)),
   gloss: text(CARD_LIMITS.gloss),
   glossLang: z.enum(LANGUAGE_TAGS).optional(),
   /** Such a gloss is looked up when shown, so that it follows the learner's language. */

@@ -1,5 +1,5 @@
 import { newRecordingName } from '@/features/audio/lib';
-import { addCards, rewriteCard, type Card, type CardFields } from '@/features/cards/lib';
+import { addCards, rewriteCards, type Card, type CardFields } from '@/features/cards/lib';
 import type { Dictionary } from '@/features/dictionary/lib';
 import type { Database } from '@/lib/database';
 import type { Services } from '@/lib/device';
@@ -57,7 +57,8 @@ export async function saveDraft(
   if (original) {
     // An edit is newer than what it replaces, even if that was dated by a clock running fast.
     const time = Math.max(services.clock.now().getTime(), Date.parse(original.updatedAt) + 1);
-    await rewriteCard(db, { ...original, ...fields, updatedAt: new Date(time).toISOString() });
+    const edited = { ...original, ...fields, updatedAt: new Date(time).toISOString() };
+    await db.transaction((sql) => rewriteCards(sql, [edited]));
   } else {
     await addCards(db, services, [{ ...fields, source: draft.source }]);
   }
