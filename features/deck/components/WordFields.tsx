@@ -113,7 +113,7 @@ export function WordFields({ draft, onChange, errorOf, entry }: SectionProps) {
 function Suggestions({ reading, onPick }: { reading: string; onPick(entry: DictEntry): void }) {
   const { t } = useTranslation();
   const { nativeLang } = usePreferences();
-  const found = useSearch(reading, SUGGESTIONS).data?.entries ?? [];
+  const found = useSearch(reading, { limit: SUGGESTIONS, withCards: false }).data?.entries ?? [];
   if (found.length === 0) return null;
 
   return (

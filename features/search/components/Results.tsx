@@ -51,19 +51,16 @@ type Props = {
   onMakeCard(): void;
 };
 
-export function Results({ typed, inTab, pickLabel, onPick, onMakeCard }: Props) {
+export function Results({ typed, inTab = false, pickLabel, onPick, onMakeCard }: Props) {
   const { t } = useTranslation();
   const padding = usePagePadding({ inTab });
   const [extended, setExtended] = useState({ typed, limit: RESULTS_A_PAGE });
   const limit = extended.typed === typed ? extended.limit : RESULTS_A_PAGE;
   const dictionary = useDictionaryReady();
-  const search = useSearch(typed, limit);
+  const search = useSearch(typed, { limit, withCards: inTab });
   const found = search.data;
-  const rows = useMemo(
-    () => (found ? rowsOf(inTab ? found.cards : [], found.entries) : []),
-    [found, inTab],
-  );
-  const mayBeMore = found?.entries.length === limit || (inTab && found?.cards.length === limit);
+  const rows = useMemo(() => (found ? rowsOf(found.cards, found.entries) : []), [found]);
+  const mayBeMore = found?.entries.length === limit || found?.cards.length === limit;
 
   const list = useRef<FlashListRef<Row>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [typed]);

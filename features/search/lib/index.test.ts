@@ -1,11 +1,11 @@
 import { createDictionary } from '@/features/dictionary/lib';
 import { HELLO, HOUSE, newPhone, WATER } from '@/test/phone';
-import { searchEverything } from '.';
+import { findWords } from '.';
 import { fieldForQuery } from './fieldForQuery';
 
 async function search(typed: string, { cards = [], lang = 'en' } = {}) {
   const { db, services } = await newPhone(cards);
-  const found = await searchEverything({ db, dictionary: createDictionary(services), lang }, typed);
+  const found = await findWords({ db, dictionary: createDictionary(services), lang }, typed);
   return {
     ...found,
     words: found.entries.map(({ entry }) => entry.hanzi),

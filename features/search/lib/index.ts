@@ -8,6 +8,7 @@ export const RESULTS_A_PAGE = 30;
 
 /** `dictionary` is null while it is being prepared. The learner's cards don't wait for it. */
 export type SearchSources = { db: Sql; dictionary: Dictionary | null; lang: LanguageTag };
+export type SearchOptions = { limit: number; withCards: boolean };
 export type FoundEntry = { entry: DictEntry; isInDeck: boolean };
 
 async function searchDictionary(
@@ -25,15 +26,17 @@ async function searchDictionary(
   return entries.map((entry, index) => ({ entry, isInDeck: Boolean(inDeck[index]) }));
 }
 
-export async function searchEverything(
+export async function findWords(
   sources: SearchSources,
   typed: string,
-  limit = RESULTS_A_PAGE,
+  { limit, withCards }: SearchOptions = { limit: RESULTS_A_PAGE, withCards: true },
 ): Promise<{ cards: Card[]; entries: FoundEntry[] }> {
   const query = parseQuery(typed);
   if (!query) return { cards: [], entries: [] };
 
   const entries = await searchDictionary(sources, query, limit);
+  if (!withCards) return { cards: [], entries };
+
   const entryIds = entries.map(({ entry }) => entry.id);
   return { cards: await cardTable.search(sources.db, query, entryIds, limit), entries };
 }
