@@ -9,6 +9,7 @@ export { Frost } from './Frost';
 export { Glyph } from './Glyph';
 export { Lantern } from './Lantern';
 export { Column, Hairline, Line, Pane } from './Layout';
+export { LeaveQuestion } from './LeaveQuestion';
 export { Caption, Menu, MenuItem, MenuLink, MenuOption } from './Menu';
 export { Notice, Remark, Unloaded, Waiting } from './Notices';
 export { Page, usePagePadding } from './Page';

@@ -3,7 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PlayButton } from '@/features/audio';
 import { soundOfEntry } from '@/features/audio/lib';
-import { ActionButton, Copy, Glyph, Line, Menu, Page, Tap } from '@/shared/components';
+import {
+  ActionButton,
+  Copy,
+  Glyph,
+  LeaveQuestion,
+  Line,
+  Menu,
+  Page,
+  Tap,
+} from '@/shared/components';
+import { useLeaveGuard } from '@/shared/hooks';
 import { space } from '@/theme';
 import type { AiWord } from '../lib/tasks';
 import type { Verified } from '../lib/verify';
@@ -14,6 +24,7 @@ type Props = { drafts: Draft[]; isSaving: boolean; onAdd(chosen: Draft[]): void;
 
 export function DraftPicker({ drafts, isSaving, onAdd, onCancel }: Props) {
   const { t } = useTranslation();
+  const guard = useLeaveGuard(true);
   const [chosen, setChosen] = useState(() => drafts.filter((draft) => !draft.isInDeck));
   const toggle = (toggled: Draft) =>
     setChosen(
@@ -59,6 +70,7 @@ export function DraftPicker({ drafts, isSaving, onAdd, onCancel }: Props) {
         ))}
       </Menu>
       <ActionButton label={t('common.cancel')} onPress={onCancel} />
+      <LeaveQuestion guard={guard} />
     </Page>
   );
 }

@@ -41,6 +41,22 @@ it('adds the ticked drafts', async () => {
   expect((await phone.cards()).filter((card) => card.source === 'ai')).toHaveLength(18);
 });
 
+it('keeps the drafts when the learner thinks better of leaving', async () => {
+  await draftsForTopic();
+
+  await tap('Back', 'Keep editing');
+
+  expect(control('Add selected (19)')).toBeOnTheScreen();
+});
+
+it('leaves once the drafts are discarded', async () => {
+  await draftsForTopic();
+
+  await tap('Back', 'Discard');
+
+  expect(screen).toHavePathname('/');
+});
+
 it('sends only the shrunk photo', async () => {
   const { services } = await draftsForPhoto();
 

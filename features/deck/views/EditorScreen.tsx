@@ -6,14 +6,21 @@ import { CARD_LIMITS, type Card } from '@/features/cards/lib';
 import { useDictionary, useSpelling } from '@/features/dictionary';
 import { usePreferences } from '@/features/preferences';
 import { useServices } from '@/lib/device';
-import { ActionButton, Dialog, Field, Page, Remark, toast, Unloaded } from '@/shared/components';
-import { useAction, useLoadOnce, useTemporaryFile } from '@/shared/hooks';
+import {
+  ActionButton,
+  Field,
+  LeaveQuestion,
+  Page,
+  Remark,
+  toast,
+  Unloaded,
+} from '@/shared/components';
+import { useAction, useLeaveGuard, useLoadOnce, useTemporaryFile } from '@/shared/hooks';
 import { useParams } from '@/shared/navigation';
 import { AudioField } from '../components/AudioField';
 import { MeaningField } from '../components/MeaningField';
 import { TagsField } from '../components/TagsField';
 import { WordFields } from '../components/WordFields';
-import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useWordCheck } from '../hooks/useWordCheck';
 import { checkDraft, loadDraft, type Draft, type DraftErrors } from '../lib/draft';
 import { saveDraft } from '../lib/saveDraft';
@@ -126,14 +133,7 @@ function CardForm({
         multiline
       />
       <TagsField {...section} />
-      {guard.state === 'asking' && (
-        <Dialog
-          title={t('editor.discardTitle')}
-          actions={[{ label: t('editor.discard'), emphasis: 'danger', onPress: guard.leave }]}
-          dismissLabel={t('editor.keepEditing')}
-          onDismiss={guard.stay}
-        />
-      )}
+      <LeaveQuestion guard={guard} />
     </Page>
   );
 }

@@ -1,6 +1,8 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
-import { goBack } from '@/shared/navigation';
+import { goBack } from '../navigation';
+
+export type LeaveGuard = ReturnType<typeof useLeaveGuard>;
 
 /** Holds back any way of leaving, Android's back button included, while changes are unsaved. */
 export function useLeaveGuard(hasChanges: boolean) {
