@@ -6,6 +6,9 @@ jest.mock(
 // expo-router's test library swaps Reanimated for this mock. We want the real one.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 
+// A test has no native views, and the bottom sheet warns unless its scroll view has a handle.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 // Nothing is laid out in a test, and FlashList draws no row until it has sizes.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
