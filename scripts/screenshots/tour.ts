@@ -155,6 +155,8 @@ async function tools({ t, dev, see, shoot, tap, tapText, type }: Visitor) {
   await see(t('ai.notInDictionary'));
   await shoot('ai-drafts');
   await tap(t('common.back'));
+  await shoot('ai-drafts-leaving');
+  await tap(t('editor.discard'));
 
   await tapText(t('ai.teacher.title'));
   await type(t('ai.teacher.placeholder'), 'm̄ / bô?');
@@ -168,7 +170,20 @@ async function tools({ t, dev, see, shoot, tap, tapText, type }: Visitor) {
   await shoot('ai-teacher');
 }
 
+async function recovery({ t, page, restart, see, shoot, tap }: Visitor) {
+  // In the browser this loses the deck's file.
+  await page.evaluate('localStorage.removeItem("databases/deck.db")');
+  await restart();
+  await see(t('trouble.damagedTitle'));
+  await shoot('deck-damaged');
+  await tap(t('trouble.restoreNewest'));
+  await see(t('converter.title'));
+  await shoot('home-recovered');
+}
+
+const PARTS = [onboarding, firstCard, study, deck, settings, tools, recovery];
+
 /** A learner's way through every screen. */
 export async function tour(visitor: Visitor) {
-  for (const part of [onboarding, firstCard, study, deck, settings, tools]) await part(visitor);
+  for (const part of PARTS) await part(visitor);
 }
