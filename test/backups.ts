@@ -1,6 +1,6 @@
 import { exportBackup, stageImport } from '@/features/backup/lib';
 import { defaultPreferences } from '@/features/preferences/lib/preferences';
-import { pickedFile } from './phone';
+import { newPhone, pickedFile } from './phone';
 
 export const CARD = {
   id: 'card-1',
@@ -35,6 +35,18 @@ export const LOG = {
   drill: false,
 };
 
+export const EDITED = {
+  ...CARD,
+  gloss: 'green tea',
+  tags: ['leaf'],
+  updatedAt: '2027-02-10T00:00:00.000Z',
+};
+export const REVIEWED = {
+  schedules: [{ ...SCHEDULE, intervalDays: 3, reps: 2 }],
+  logs: [LOG, { ...LOG, id: 'log-2', reviewedAt: '2027-02-05T00:00:00.000Z' }],
+};
+export const RECORDED = { cards: [{ ...CARD, userAudioBase64: btoa('their voice') }] };
+
 /** A backup with none of our optional fields. */
 export const backupWith = (changes = {}) =>
   JSON.stringify(
@@ -63,6 +75,12 @@ export const stage = (phone, content) =>
 
 export const importInto = async (phone, content, choice = 'merge') =>
   (await stage(phone, content)).apply(choice);
+
+export async function phoneWith(backup: string) {
+  const phone = await newPhone();
+  await importInto(phone, backup);
+  return phone;
+}
 
 export async function exportFrom({ db, services }) {
   return services.files.readText(
